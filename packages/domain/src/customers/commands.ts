@@ -1,0 +1,75 @@
+import Joi from 'joi';
+import { isAdmin, mayManage, mayWorkOn } from '../access/permissions';
+import { update } from '../changes/change';
+import { command, type Context } from '../commands/command';
+import { handToRegion } from '../complaints/assignment';
+import { id } from '../input/fields';
+import { refuse } from '../refusals';
+import { pinOf, type Customer } from './customer';
+import { contactFields, regionId } from './fields';
+
+interface CustomerEdits extends Partial<Pick<Customer, keyof typeof contactFields>> {
+  customerId: string;
+  /**
+   * The unclosed complaint that entitles a technician to the edit. It also finds the right
+   * customer after one typed in offline turned out to exist already.
+   */
+  complaintId?: string;
+}
+
+function worksForCustomer({ actor, complaint }: Context): boolean {
+  return complaint !== undefined && complaint.status !== 'Closed' && mayWorkOn(actor, complaint);
+}
+
+export const editCustomer = command<CustomerEdits>({
+  input: Joi.object({ ...contactFields, customerId: id().required(), complaintId: id() }).and(
+    'lat',
+    'lng',
+  ),
+  complaintIdOf: (input) => input.complaintId ?? null,
+  needs: (input, complaint) => ({ site: complaint?.unitId, customer: input.customerId }),
+  allow(context) {
+    const customer = context.customer ?? context.site?.customer;
+    if (!customer) return false;
+    return mayManage(context.actor, customer) || worksForCustomer(context);
+  },
+  decide({ site, customer = site?.customer }, { name, phone, address, lat, lng }) {
+    if (!customer) return refuse('not-permitted');
+    if (site && site.customer.id !== customer.id) return refuse('customer-changed');
+
+    const pin = lat === undefined ? {} : pinOf({ lat, lng });
+    const change = update('customers', customer, { name, phone, address, ...pin });
+    return [{ action: 'editCustomer', changes: [change] }];
+  },
+});
+
+export const moveCustomer = command<{ customerId: string; regionId: string }>({
+  input: Joi.object({ customerId: id().required(), regionId }),
+  needs: (input) => ({
+    customer: input.customerId,
+    complaintsOfCustomer: input.customerId,
+    region: input.regionId,
+  }),
+  allow: ({ actor }) => isAdmin(actor),
+  decide({ customer, region, complaintsOfCustomer = [] }) {
+    if (!customer) return refuse('unknown-record');
+    if (!region) return refuse('unknown-region', 'regionId');
+    if (customer.regionId === region.id) return [];
+
+    // A Closed complaint's chain has ended, so its move is audited with the customer's.
+    const moved = { regionId: region.id };
+    const closed = complaintsOfCustomer.filter(({ status }) => status === 'Closed');
+    const unclosed = complaintsOfCustomer.filter(({ status }) => status !== 'Closed');
+    return [
+      {
+        action: 'moveCustomer',
+        detail: region.name,
+        changes: [
+          update('customers', customer, moved),
+          ...closed.map((complaint) => update('complaints', complaint, moved)),
+        ],
+      },
+      ...unclosed.map((complaint) => handToRegion(complaint, region.id)),
+    ];
+  },
+});

@@ -1,0 +1,29 @@
+import type Joi from 'joi';
+import { RefusalError, refuse, type Refusal } from '../refusals';
+
+export type Validated<Value> =
+  { value: Value; refusal?: undefined } | { value?: undefined; refusal: Refusal };
+
+/** Checks a form or a request, giving the first sentence for each field that is wrong. */
+export function validate<Value>(schema: Joi.Schema<Value>, input: unknown): Validated<Value> {
+  const result = schema.validate(input ?? {}, {
+    abortEarly: false,
+    errors: { wrap: { label: false } },
+  });
+  if (!result.error) return { value: result.value };
+
+  const fields = new Map<string, string>();
+  for (const { path, message } of result.error.details) {
+    const field = path.join('.');
+    if (!fields.has(field)) fields.set(field, message);
+  }
+  const [detail = result.error.message] = fields.values();
+  return { refusal: { ...refuse('invalid-input'), detail, fields: Object.fromEntries(fields) } };
+}
+
+/** As `validate`, but throws the refusal. */
+export function parse<Value>(schema: Joi.Schema<Value>, input: unknown): Value {
+  const { value, refusal } = validate(schema, input);
+  if (refusal) throw new RefusalError(refusal);
+  return value;
+}

@@ -1,0 +1,25 @@
+import type { Instant } from '../time/calendar';
+
+export const partRequestLabels = {
+  requested: 'Requested',
+  approved: 'Approved',
+  rejected: 'Rejected',
+  installed: 'Installed',
+  cancelled: 'Cancelled',
+} as const;
+
+export interface PartRequest {
+  id: string;
+  complaintId: string;
+  partId: string;
+  qty: number;
+  reason: string;
+  status: keyof typeof partRequestLabels;
+  assignedSerial: string | null;
+  requestedBy: string;
+  decidedBy: string | null;
+  /** What was said when the request was decided or cancelled. */
+  note: string | null;
+  createdAt: Instant;
+  receivedAt: Instant;
+}
