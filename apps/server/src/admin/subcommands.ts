@@ -1,0 +1,1 @@
+export { migrateSubcommand } from './migrate';

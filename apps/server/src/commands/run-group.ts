@@ -1,0 +1,96 @@
+import type { Person } from '@fsc/domain/accounts/user';
+import { applyStep, fileOpenedBy } from '@fsc/domain/changes/apply';
+import { evaluate, type Decision } from '@fsc/domain/commands/command';
+import type { Needs } from '@fsc/domain/commands/look-ups';
+import type { ComplaintFile } from '@fsc/domain/complaints/document';
+import { isRefusal } from '@fsc/domain/refusals';
+import type { Outcome } from '@fsc/domain/sync/protocol';
+import { isDroppedWhenRefused, waitsBehind } from '@fsc/domain/sync/waiting';
+import type { Journal } from '../journal/journal';
+import { lookUp } from './look-ups';
+import type { Order } from './order';
+import { findReceipts } from './receipts';
+
+/** One transaction's work: who is acting, and their complaint as it stands so far. */
+export interface Run {
+  journal: Journal;
+  actor: Person;
+  timeZone: string;
+  complaint?: ComplaintFile;
+}
+
+export async function decide(run: Run, order: Order, without: Needs = {}): Promise<Decision> {
+  if (order.refusal) return order.refusal;
+  const { journal, actor, timeZone, complaint } = run;
+  const { command, input, receivedAt } = order;
+
+  const needs = command.needs?.(input, complaint);
+  if (needs) await journal.flush();
+  const facts = needs && (await lookUp(journal.tx, { ...needs, ...without }));
+
+  const at = timeOf(order, complaint);
+  return evaluate(command, { ...facts, actor, complaint, at, receivedAt, timeZone }, input);
+}
+
+/** Whatever a phone's clock said, nothing happens to a complaint before it was made. */
+function timeOf({ at }: Order, complaint: ComplaintFile | undefined): string {
+  return complaint && complaint.createdAt > at ? complaint.createdAt : at;
+}
+
+async function apply(run: Run, order: Order): Promise<Outcome> {
+  const decision = await decide(run, order);
+  if (isRefusal(decision)) return { outcome: 'refused', refusal: decision };
+
+  const at = timeOf(order, run.complaint);
+  const stamp = { actorId: run.actor.id, at, receivedAt: order.receivedAt };
+  for (const step of run.journal.record(decision, stamp)) {
+    const before = run.complaint ?? fileOpenedBy(step);
+    run.complaint = before && applyStep(before, step);
+  }
+  return { outcome: 'applied', complaintId: run.complaint?.id, ticketNo: run.complaint?.ticketNo };
+}
+
+function isStuck(order: Order, { outcome }: Outcome): boolean {
+  return outcome === 'refused' ? !isDroppedWhenRefused(order) : outcome !== 'applied';
+}
+
+/**
+ * Runs one complaint's orders: lock, load, look for receipts, then allow and decide each in turn.
+ * `earlier` holds the outcomes of the request's previous groups.
+ */
+export async function runGroup(
+  { journal, actor, timeZone }: Run,
+  orders: Order[],
+  earlier: Map<Order, Outcome>,
+): Promise<Map<Order, Outcome>> {
+  const complaintId = orders[0]?.complaintId;
+  const [complaint, receipts] = await Promise.all([
+    complaintId ? journal.open(complaintId) : undefined,
+    findReceipts(journal.tx, actor.id, orders),
+  ]);
+
+  const run: Run = { journal, actor, timeZone, complaint };
+  const stuck = [...earlier].filter((entry) => isStuck(...entry)).map(([order]) => order);
+  const outcomes = new Map<Order, Outcome>();
+
+  async function answer(order: Order): Promise<Outcome> {
+    const { key } = order;
+    const firstAnswer = key ? receipts.get(key) : undefined;
+    if (firstAnswer) return firstAnswer;
+    if (stuck.some((blocker) => waitsBehind(order, blocker))) return { outcome: 'waiting' };
+
+    const outcome = await apply(run, order);
+    if (key) {
+      receipts.set(key, outcome);
+      journal.addReceipt({ userId: actor.id, key, answer: outcome });
+    }
+    return outcome;
+  }
+
+  for (const order of orders) {
+    const outcome = await answer(order);
+    outcomes.set(order, outcome);
+    if (isStuck(order, outcome)) stuck.push(order);
+  }
+  return outcomes;
+}

@@ -1,0 +1,91 @@
+import { noop } from 'es-toolkit';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import sql, { type Sql } from 'sql-template-tag';
+import { connectionConfig } from './connection';
+import { rethrowQueryError } from './errors';
+
+interface QueryOptions {
+  /** For queries whose text or best plan depends on their values. Others are prepared once. */
+  planEachTime?: boolean;
+}
+
+export interface Queryable {
+  rows: <Row extends object>(query: Sql, options?: QueryOptions) => Promise<Row[]>;
+}
+
+export interface Transaction extends Queryable {
+  /** Lets a query that is under way travel with the commit, which fails if it does. */
+  commitWith: (query: Promise<unknown>) => void;
+}
+
+export interface Database extends Queryable {
+  transaction: <Result>(work: (tx: Transaction) => Promise<Result>) => Promise<Result>;
+  close: () => Promise<void>;
+}
+
+const statementNames = new Map<string, string>();
+
+function statementName(text: string): string {
+  const name = statementNames.get(text) ?? `s${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
+}
+
+function queryableOn(connection: pg.Pool | pg.PoolClient): Queryable {
+  return {
+    async rows<Row extends object>({ text, values }: Sql, options?: QueryOptions): Promise<Row[]> {
+      const name = options?.planEachTime ? undefined : statementName(text);
+      const result = await connection.query<Row>({ name, text, values }).catch(rethrowQueryError);
+      return result.rows;
+    },
+  };
+}
+
+async function runTransaction<Result>(
+  client: pg.PoolClient,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const { rows } = queryableOn(client);
+  const underWay: Promise<unknown>[] = [];
+
+  function commitWith(query: Promise<unknown>): void {
+    underWay.push(query);
+    query.catch(noop);
+  }
+
+  try {
+    commitWith(rows(sql`begin`));
+    const result = await work({ rows, commitWith });
+    await Promise.all([...underWay, rows(sql`commit`)]);
+    client.release();
+    return result;
+  } catch (error) {
+    await rows(sql`rollback`).then(
+      () => client.release(),
+      () => client.release(true),
+    );
+    throw error;
+  }
+}
+
+/** Connections are pipelined: queries started together on a transaction share one round trip. */
+export function openDatabase(url: string, log: Logger): Database {
+  const pool = new pg.Pool({ ...connectionConfig(url), pipeline: true });
+  pool.on('error', (err) => log.warn({ err }, 'an idle database connection was lost'));
+  // A connection that is lost while in use fails its queries. Unheard, it would end the process.
+  pool.on('connect', (client) => client.on('error', noop));
+
+  return {
+    ...queryableOn(pool),
+    transaction: async (work) =>
+      runTransaction(await pool.connect().catch(rethrowQueryError), work),
+    close: () => pool.end(),
+  };
+}
+
+/** The `value` column of a query's first row, if it has one. */
+export async function valueOf<Value>(db: Queryable, query: Sql): Promise<Value | undefined> {
+  const [row] = await db.rows<{ value: Value }>(query);
+  return row?.value;
+}

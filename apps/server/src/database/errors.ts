@@ -1,0 +1,27 @@
+import pg from 'pg';
+
+/** The connection failed, so the work can be tried again later as it is. */
+export class DatabaseUnavailable extends Error {}
+
+/** SQLSTATE classes: connection faults, exhausted resources, and shutdown. */
+const OUTAGE = /^(08|53|57P)/;
+const UNIQUE_VIOLATION = '23505';
+const DEADLOCK = '40P01';
+
+/** Tells PostgreSQL's verdict on a query from a failure to get one. */
+export function rethrowQueryError(error: unknown): never {
+  if (error instanceof pg.DatabaseError && !OUTAGE.test(error.code ?? '')) throw error;
+  throw new DatabaseUnavailable('PostgreSQL did not answer', { cause: error });
+}
+
+/** Another transaction got there first. Running again will see what it saved. */
+export function lostRace(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError && [UNIQUE_VIOLATION, DEADLOCK].includes(error.code ?? '')
+  );
+}
+
+export function violatedUniqueKey(error: unknown): string | undefined {
+  const isDuplicate = error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION;
+  return isDuplicate ? error.constraint : undefined;
+}

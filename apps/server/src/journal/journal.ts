@@ -1,0 +1,95 @@
+import type { Step } from '@fsc/domain/changes/step';
+import type { ComplaintFile } from '@fsc/domain/complaints/document';
+import type { Version } from '@fsc/domain/sync/protocol';
+import { audit, type AuditedStep, type Stamp } from '../audit/chain';
+import { lockComplaint } from '../complaints/load';
+import type { Transaction } from '../database/database';
+import { lostRace } from '../database/errors';
+import { eventsFor } from '../live/events';
+import { deliverNotifications } from '../notifications/deliver';
+import type { Services } from '../services';
+import { withHistoryRenewed } from './history';
+import { saveStatement, type Receipt } from './save';
+
+const ATTEMPTS = 3;
+
+/** The one way that business data is written: by commands, jobs and imports alike. */
+export interface Journal {
+  tx: Transaction;
+  /** Locks and loads a complaint. Its viewers then get the changed document over the socket. */
+  open: (complaintId: string) => Promise<ComplaintFile | undefined>;
+  /** Adds steps to the next write, and returns them as audited. Times default to now. */
+  record: (steps: Step[], stamp: Pick<Stamp, 'actorId'> & Partial<Stamp>) => Step[];
+  addReceipt: (receipt: Receipt) => void;
+  /** Writes what has been recorded so far, so that the transaction's next query sees it. */
+  flush: () => Promise<void>;
+}
+
+interface Written {
+  steps: AuditedStep[];
+  notificationIds: string[];
+  openedVersions: Map<string, Version>;
+}
+
+function createJournal({ clock, media }: Services, tx: Transaction, written: Written): Journal {
+  let steps: AuditedStep[] = [];
+  let receipts: Receipt[] = [];
+
+  async function save(): Promise<void> {
+    const statement = saveStatement(steps, receipts);
+    written.steps = written.steps.concat(steps);
+    steps = [];
+    receipts = [];
+    const notifications = await tx.rows<{ id: string }>(statement);
+    for (const { id } of notifications) written.notificationIds.push(id);
+  }
+
+  return {
+    tx,
+    async open(complaintId) {
+      const locked = await lockComplaint(tx, complaintId);
+      if (locked) written.openedVersions.set(complaintId, locked.version);
+      return locked?.file;
+    },
+    record(newSteps, { actorId, receivedAt = clock.now(), at = receivedAt }) {
+      const audited = audit(newSteps, { actorId, at, receivedAt }).map(withHistoryRenewed);
+      steps = steps.concat(audited);
+      return audited;
+    },
+    addReceipt: (receipt) => receipts.push(receipt),
+    async flush() {
+      if (steps.length === 0 && receipts.length === 0) return;
+      const files = steps.flatMap((step) => step.files ?? []);
+      await Promise.all(files.map(({ key, bytes }) => media.write(key, bytes)));
+      tx.commitWith(save());
+    },
+  };
+}
+
+/**
+ * Runs `work` in a transaction and saves what it recorded, then tells devices. Work that loses a
+ * race with another transaction runs again, so it must have no effect outside the journal.
+ */
+export async function inJournal<Result>(
+  services: Services,
+  work: (journal: Journal) => Promise<Result>,
+  attemptsLeft = ATTEMPTS,
+): Promise<Result> {
+  const written: Written = { steps: [], notificationIds: [], openedVersions: new Map() };
+  let result: Result;
+  try {
+    result = await services.db.transaction(async (tx) => {
+      const journal = createJournal(services, tx, written);
+      const answer = await work(journal);
+      await journal.flush();
+      return answer;
+    });
+  } catch (error) {
+    if (attemptsLeft > 1 && lostRace(error)) return inJournal(services, work, attemptsLeft - 1);
+    throw error;
+  }
+
+  services.bus.publish(eventsFor(written.steps, written.openedVersions));
+  await deliverNotifications(services, written.notificationIds);
+  return result;
+}

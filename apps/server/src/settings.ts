@@ -1,0 +1,86 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { saying } from '@fsc/domain/input/fields';
+import { validate } from '@fsc/domain/input/validate';
+import type { Organisation } from '@fsc/domain/organisation';
+import Joi from 'joi';
+import { SetupError } from './setup-error';
+
+export interface Settings {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  tokenSecret: string;
+  mediaDir: string;
+  organisation: Organisation;
+}
+
+interface Variables {
+  DATABASE_URL: string;
+  HOST: string;
+  PORT: number;
+  TOKEN_SECRET: string;
+  MEDIA_DIR: string;
+  ORG_NAME: string;
+  ORG_TIME_ZONE: string;
+  ORG_COUNTRY: string;
+  MAP_TILE_URL: string | null;
+}
+
+const variable = Joi.string().trim().empty('');
+
+const variables = Joi.object<Variables>({
+  DATABASE_URL: saying(
+    'Set DATABASE_URL to an address such as postgres://user:password@localhost/field_service.',
+    variable.pattern(/^postgres(ql)?:\/\//).required(),
+  ),
+  HOST: variable.default('127.0.0.1'),
+  PORT: saying('Set PORT to a number up to 65535.', Joi.number().port().empty('').default(3000)),
+  TOKEN_SECRET: saying(
+    'Set TOKEN_SECRET to 32 or more random characters, as `openssl rand -hex 32` prints.',
+    variable.min(32).required(),
+  ),
+  MEDIA_DIR: variable.default('.data/media'),
+  ORG_NAME: variable.default('Field Service'),
+  ORG_TIME_ZONE: saying(
+    'Set ORG_TIME_ZONE to a time zone name such as Asia/Kolkata.',
+    variable.custom(requireKnownZone).required(),
+  ),
+  ORG_COUNTRY: saying(
+    'Set ORG_COUNTRY to a two-letter country code such as IN.',
+    variable.uppercase().length(2).default('IN'),
+  ),
+  MAP_TILE_URL: saying(
+    'Set MAP_TILE_URL to an http or https tile address, or leave it unset.',
+    variable.pattern(/^https?:\/\//).default(null),
+  ),
+}).unknown();
+
+function requireKnownZone(timeZone: string): string {
+  new Intl.DateTimeFormat('en', { timeZone }).format();
+  return timeZone;
+}
+
+/** The process's variables, over those in a `.env` file in the working folder. */
+export function environment(): NodeJS.ProcessEnv {
+  if (existsSync('.env')) process.loadEnvFile();
+  return process.env;
+}
+
+export function readSettings(source: NodeJS.ProcessEnv): Settings {
+  const { value, refusal } = validate(variables, { ...source });
+  if (refusal) throw new SetupError(Object.values(refusal.fields ?? {}).join('\n'));
+  return {
+    databaseUrl: value.DATABASE_URL,
+    host: value.HOST,
+    port: value.PORT,
+    tokenSecret: value.TOKEN_SECRET,
+    mediaDir: path.resolve(value.MEDIA_DIR),
+    organisation: {
+      name: value.ORG_NAME,
+      timeZone: value.ORG_TIME_ZONE,
+      country: value.ORG_COUNTRY,
+      mapTileUrl: value.MAP_TILE_URL,
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { id } from '@fsc/domain/input/fields';
+import { parse } from '@fsc/domain/input/validate';
+import { syncLimits, type SyncReply, type SyncRequest } from '@fsc/domain/sync/protocol';
+import type { FastifyInstance } from 'fastify';
+import Joi from 'joi';
+import sql from 'sql-template-tag';
+import { commandKey } from '../commands/key';
+import { toOrder } from '../commands/order';
+import { runOrders } from '../commands/runner';
+import type { Services } from '../services';
+import { changesForDevice } from './compare';
+import { documentText, withRawField } from './raw-document';
+
+/** Only the envelope is checked here, so that one bad command cannot jam those around it. */
+const syncRequest = Joi.object<SyncRequest>({
+  commands: Joi.array()
+    .max(syncLimits.commandsPerRequest)
+    .items(
+      Joi.object({
+        key: commandKey.required(),
+        name: Joi.string().max(100).required(),
+        input: Joi.any(),
+        at: Joi.string().max(40),
+      }),
+    ),
+  keep: Joi.array().max(syncLimits.complaintsPerDevice).items(id()),
+  versions: Joi.object().max(10 * syncLimits.complaintsPerDevice),
+});
+
+/** Supervisors see when each technician was last in touch. To the minute is enough. */
+async function noteContact({ db }: Services, userId: string, now: string): Promise<void> {
+  await db.rows(sql`
+    update users set last_contact_at = ${now}
+    where id = ${userId}
+      and coalesce(last_contact_at, '-infinity') < ${now}::timestamptz - interval '1 minute'`);
+}
+
+export function syncRoutes(app: FastifyInstance, services: Services): void {
+  app.post('/api/sync', async ({ body, user }, reply) => {
+    const request = parse(syncRequest, body);
+    const receivedAt = services.clock.now();
+
+    const orders = (request.commands ?? []).map((envelope) => toOrder(envelope, receivedAt));
+    const outcomes = await runOrders(services, user, orders);
+
+    const touchedIds = orders.flatMap(({ complaintId }) => complaintId ?? []);
+    const [{ documents, ...changes }] = await Promise.all([
+      changesForDevice(services, user, request, touchedIds),
+      noteContact(services, user.id, receivedAt),
+    ]);
+
+    const answer: Omit<SyncReply, 'documents'> = {
+      ...changes,
+      outcomes,
+      user,
+      organisation: services.settings.organisation,
+      serverTime: services.clock.now(),
+    };
+    const documentsJson = `[${documents.map(documentText).join(',')}]`;
+    return reply.type('application/json').send(withRawField(answer, 'documents', documentsJson));
+  });
+}
