@@ -1,0 +1,24 @@
+import type { SyncDocument } from '@fsc/domain/sync/protocol';
+import type { Atom } from 'jotai/vanilla';
+import { selectAtom } from 'jotai/vanilla/utils';
+import type { Shelf } from '../storage/shelf';
+
+/** What the server has confirmed, by document key. */
+export type Documents = Shelf<SyncDocument<unknown>>;
+
+function haveSameItems(one: unknown[], other: unknown[]): boolean {
+  return one.length === other.length && one.every((item, index) => item === other[index]);
+}
+
+/** The bodies of one kind of document. The list changes only when one of them does. */
+export function bodiesOf<Body>(documents: Documents, kind: string): Atom<Body[]> {
+  const prefix = `${kind}/`;
+  const isOfKind = (document: SyncDocument<unknown>): document is SyncDocument<Body> =>
+    document.key.startsWith(prefix);
+
+  return selectAtom(
+    documents.entries,
+    (entries) => [...entries.values()].filter(isOfKind).map(({ body }) => body),
+    haveSameItems,
+  );
+}

@@ -1,0 +1,74 @@
+import type { Person } from '@fsc/domain/accounts/user';
+import { timelineEntryOf } from '@fsc/domain/audit/timeline';
+import { applyStep, fileOpenedBy } from '@fsc/domain/changes/apply';
+import type { Step } from '@fsc/domain/changes/step';
+import { evaluate, type Decision } from '@fsc/domain/commands/command';
+import { commands } from '@fsc/domain/commands/registry';
+import type { ComplaintDocument } from '@fsc/domain/complaints/document';
+import { isRefusal } from '@fsc/domain/refusals';
+import { needsAttention, type OutboxEntry } from '../outbox/entry';
+import { lookUp, type Cache } from './look-ups';
+
+export type SyncMark = 'pending' | 'attention';
+
+/** What the screens show: confirmed complaints with the outbox replayed on top. */
+export interface View {
+  complaints: ReadonlyMap<string, ComplaintDocument>;
+  /** The complaints and records that have unsent work, by id. */
+  marks: ReadonlyMap<string, SyncMark>;
+}
+
+export interface Scene extends Cache {
+  actor: Person;
+  timeZone: string;
+}
+
+type Action = Pick<OutboxEntry, 'name' | 'input' | 'complaintId' | 'at'>;
+
+/** Runs a command's rules against what this device knows. */
+export function decideLocally(scene: Scene, { name, input, complaintId, at }: Action): Decision {
+  const { actor, timeZone } = scene;
+  const command = commands[name];
+  const complaint = scene.complaints.get(complaintId ?? '');
+  const facts = lookUp(scene, command.needs?.(input, complaint));
+  return evaluate(command, { ...facts, actor, complaint, at, receivedAt: at, timeZone }, input);
+}
+
+function applyToAll(complaints: Map<string, ComplaintDocument>, step: Step): void {
+  const opened = fileOpenedBy(step);
+  if (opened) complaints.set(opened.id, { ...opened, audit: [], history: [], people: {} });
+
+  const isShared = step.changes.some(({ table }) => table === 'customers' || table === 'units');
+  const touched = isShared ? complaints.values() : [complaints.get(step.complaint?.id ?? '')];
+  for (const complaint of touched) {
+    if (complaint) complaints.set(complaint.id, applyStep(complaint, step));
+  }
+}
+
+/** A command that no longer replays changes nothing here. Only the server can refuse it. */
+export function replay(confirmed: Scene, outbox: OutboxEntry[]): View {
+  const complaints = new Map(confirmed.complaints);
+  const marks = new Map<string, SyncMark>();
+  const scene = { ...confirmed, complaints };
+
+  for (const entry of outbox.filter(({ state }) => state !== 'dropped')) {
+    const decision = decideLocally(scene, entry);
+    const steps = isRefusal(decision) ? [] : decision;
+
+    for (const step of steps) {
+      applyToAll(complaints, step);
+      const complaint = complaints.get(step.complaint?.id ?? '');
+      const event = timelineEntryOf(step, scene.actor.id, entry.at);
+      if (complaint)
+        complaints.set(complaint.id, { ...complaint, audit: [...complaint.audit, event] });
+    }
+
+    const recordIds = steps.flatMap(({ changes }) => changes.map(({ id }) => id));
+    for (const id of [entry.complaintId, ...recordIds]) {
+      if (id && marks.get(id) !== 'attention') {
+        marks.set(id, needsAttention(entry) ? 'attention' : 'pending');
+      }
+    }
+  }
+  return { complaints, marks };
+}

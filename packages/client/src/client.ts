@@ -1,0 +1,102 @@
+import type { SignInInput } from '@fsc/domain/accounts/credentials';
+import type { Refusal } from '@fsc/domain/refusals';
+import { Mutex } from 'async-mutex';
+import { atom, createStore, type Atom } from 'jotai/vanilla';
+import { profileFrom, type Profile } from './account/profile';
+import { giveUpTokens, obtainTokens } from './account/sign-in';
+import type { Store } from './host';
+import { refusalOf } from './http/api';
+import type { Platform } from './platform';
+import { openSession, type Session, type SessionOwner } from './session';
+import { openShelf, type Entries } from './storage/shelf';
+
+export interface Client {
+  store: Store;
+  /** Null while nobody is signed in. */
+  session: Atom<Session | null>;
+  /** Why the server ended the last session, if it did. */
+  signOutReason: Atom<string | null>;
+  signIn: (credentials: SignInInput) => Promise<Refusal | undefined>;
+  signOut: () => Promise<void>;
+  /** Stops all activity and leaves storage as it is. */
+  close: () => Promise<void>;
+}
+
+const CURRENT = 'current';
+
+/** Opens the client on what is stored, with no need for a connection. */
+export async function openClient(platform: Platform): Promise<Client> {
+  const store = createStore();
+  const host = { platform, store };
+  const account = await openShelf<Profile>(host, 'account');
+  const session = atom<Session | null>(null);
+  const signOutReason = atom<string | null>(null);
+  const switching = new Mutex();
+
+  function profileOf(userId: string, entries: Entries<Profile>): Profile | undefined {
+    const profile = entries.get(CURRENT);
+    return profile?.user.id === userId ? profile : undefined;
+  }
+
+  function ownerFor(first: Profile): SessionOwner {
+    const userId = first.user.id;
+    return {
+      profile: atom((get) => profileOf(userId, get(account.entries)) ?? first),
+      onContact: (contact) =>
+        account.change((entries) =>
+          profileOf(userId, entries) ? { put: [[CURRENT, profileFrom(platform, contact)]] } : {},
+        ),
+      onRefused({ detail }) {
+        store.set(signOutReason, detail);
+        void forget(userId);
+      },
+    };
+  }
+
+  /** The stored account decides who is signed in, so every tab follows the one that changed it. */
+  function followAccount(): Promise<void> {
+    return switching.runExclusive(async () => {
+      const stored = store.get(account.entries).get(CURRENT);
+      const profile = stored?.serverUrl === platform.serverUrl ? stored : undefined;
+      const open = store.get(session);
+      if (open && store.get(open.user).id === profile?.user.id) return;
+
+      store.set(session, null);
+      await open?.close({ wipeCache: true });
+      if (profile) store.set(session, await openSession(host, ownerFor(profile)));
+    });
+  }
+
+  async function forget(userId: string): Promise<void> {
+    await account.change((entries) => (profileOf(userId, entries) ? { remove: [CURRENT] } : {}));
+    await followAccount();
+  }
+
+  async function signIn(credentials: SignInInput): Promise<undefined> {
+    const grant = await obtainTokens(platform, credentials);
+    await account.change(() => ({ put: [[CURRENT, profileFrom(platform, grant)]] }));
+    store.set(signOutReason, null);
+    await followAccount();
+  }
+
+  const stopFollowing = store.sub(account.entries, () => void followAccount());
+  await followAccount();
+
+  return {
+    store,
+    session,
+    signOutReason,
+    signIn: (credentials) => signIn(credentials).catch(refusalOf),
+    async signOut() {
+      const userId = store.get(account.entries).get(CURRENT)?.user.id;
+      if (!userId) return;
+      await forget(userId);
+      await giveUpTokens(platform, userId);
+    },
+    async close() {
+      stopFollowing();
+      account.close();
+      await switching.runExclusive(() => store.get(session)?.close({ wipeCache: false }));
+    },
+  };
+}

@@ -1,0 +1,130 @@
+import { commands, type CommandName, type InputOf } from '@fsc/domain/commands/registry';
+import { validate } from '@fsc/domain/input/validate';
+import { isRefusal, refuse, type Refusal } from '@fsc/domain/refusals';
+import { complaintKey } from '@fsc/domain/sync/protocol';
+import type { Instant } from '@fsc/domain/time/calendar';
+import { chunk, orderBy } from 'es-toolkit';
+import { decideLocally } from '../cache/replay';
+import { sceneOf } from '../cache/state';
+import type { Workspace } from '../workspace';
+import { askServerFirst } from './ask-first';
+import { needsAttention, type OutboxEntry } from './entry';
+
+/** A command's fields as a form holds them. The command's schema checks and converts the values. */
+export type Typed<Name extends CommandName> = { [Field in keyof InputOf<Name>]: unknown };
+
+/** Each call resolves once its change is on disk, or else with the reason that it was not saved. */
+export interface Outbox {
+  /** `at` is for work that happened before it could be saved, such as a check-in awaiting a fix. */
+  submit: <Name extends CommandName>(
+    name: Name,
+    input: Typed<Name>,
+    at?: Instant,
+  ) => Promise<Refusal | undefined>;
+  /** Sends a refused entry again with other input. It keeps its time and its place in the queue. */
+  correct: (entry: OutboxEntry, input: object) => Promise<Refusal | undefined>;
+  retry: (entry: OutboxEntry) => Promise<Refusal | undefined>;
+  discard: (entry: OutboxEntry) => Promise<Refusal | undefined>;
+}
+
+type MakeEdit = Parameters<Workspace['outbox']['change']>[0];
+
+const EVICTED_AT_A_TIME = 25;
+
+/** Cached complaints give way to unsent work: closed ones first, and then the oldest. */
+function evictionOrder({ store, state }: Workspace): string[][] {
+  const { complaints, marks } = store.get(state.view);
+  const spare = [...complaints.values()].filter(({ id }) => !marks.has(id));
+  const ordered = orderBy(spare, [({ closedAt }) => closedAt === null, 'createdAt'], ['asc']);
+  const keys = ordered.map(({ id }) => complaintKey(id));
+  return chunk(keys, EVICTED_AT_A_TIME);
+}
+
+async function saveMakingRoom(workspace: Workspace, makeEdit: MakeEdit): Promise<boolean> {
+  async function attempt(evicted: string[]): Promise<boolean> {
+    try {
+      await workspace.documents.evict(evicted);
+      await workspace.outbox.change(makeEdit);
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  if (await attempt([])) return true;
+  for (const keys of evictionOrder(workspace)) {
+    if (await attempt(keys)) return true;
+  }
+  return false;
+}
+
+export function createOutbox(workspace: Workspace, sync: () => Promise<void>): Outbox {
+  const { platform, store, state, now } = workspace;
+
+  async function save(makeEdit: MakeEdit): Promise<Refusal | undefined> {
+    if (!(await saveMakingRoom(workspace, makeEdit))) return refuse('not-saved');
+    void sync();
+    return undefined;
+  }
+
+  function askFirst(name: CommandName, input: object): Promise<Refusal | undefined> {
+    const command = commands[name];
+    const complaint = store.get(state.view).complaints.get(command.complaintIdOf(input) ?? '');
+    return askServerFirst(workspace, sync, { name, input }, command.needs?.(input, complaint));
+  }
+
+  /** Decided while the outbox is locked, so that a second tap sees the first. */
+  async function enqueue(
+    name: CommandName,
+    input: object,
+    at: Instant,
+  ): Promise<Refusal | undefined> {
+    const key = platform.newId();
+    const action = {
+      id: key,
+      key,
+      name,
+      input,
+      at,
+      complaintId: commands[name].complaintIdOf(input),
+    };
+    let refusal: Refusal | undefined;
+
+    const unsaved = await save((_entries, position) => {
+      const scene = sceneOf(store.get, state, store.get(state.view).complaints);
+      const decision = decideLocally(scene, action);
+      refusal = isRefusal(decision) ? decision : undefined;
+      if (isRefusal(decision) || decision.length === 0) return {};
+      return { put: [[action.id, { ...action, position, state: 'pending' }]] };
+    });
+    return refusal ?? unsaved;
+  }
+
+  /** A refusal is its key's answer for good, so sending again takes a new key. A bug left none. */
+  function resend({ id }: OutboxEntry, input?: object): Promise<Refusal | undefined> {
+    return save((entries) => {
+      const entry = entries.get(id);
+      if (!entry || !needsAttention(entry)) return {};
+      const key = entry.state === 'failed' && !input ? entry.key : platform.newId();
+      const { refusal: _answered, ...kept } = entry;
+      return { put: [[id, { ...kept, key, input: input ?? entry.input, state: 'pending' }]] };
+    });
+  }
+
+  return {
+    async submit(name, typed, at = now()) {
+      const { value: input, refusal } = validate(commands[name].input, typed);
+      if (refusal) return refusal;
+      return (await askFirst(name, input)) ?? enqueue(name, input, at);
+    },
+    async correct(entry, typed) {
+      const { value: input, refusal } = validate(commands[entry.name].input, typed);
+      if (refusal) return refusal;
+      return (await askFirst(entry.name, input)) ?? resend(entry, input);
+    },
+    retry: (entry) => resend(entry),
+    // A pending entry may have reached the server already, so it cannot be taken back.
+    discard: ({ id }) =>
+      save((entries) => (entries.get(id)?.state === 'pending' ? {} : { remove: [id] })),
+  };
+}

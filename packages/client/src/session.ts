@@ -1,0 +1,112 @@
+import type { PasswordChange } from '@fsc/domain/accounts/credentials';
+import type { CommandName } from '@fsc/domain/commands/registry';
+import type { Refusal } from '@fsc/domain/refusals';
+import { atom, type Atom } from 'jotai/vanilla';
+import { createNanoEvents } from 'nanoevents';
+import { correctedNow, type Contact, type Profile } from './account/profile';
+import { createState, type State } from './cache/state';
+import type { Host } from './host';
+import { openApi, refusalOf } from './http/api';
+import { createLiveChannel } from './live/channel';
+import { createOutbox, type Outbox, type Typed } from './outbox/outbox';
+import { emptyShelf, openShelf, type Shelf } from './storage/shelf';
+import { createSync, type Sync } from './sync/sync';
+import type { Workspace } from './workspace';
+
+/** One user's time on one device, from sign-in or launch until sign-out. */
+export interface Session extends State, Outbox, Pick<Workspace, 'api' | 'events' | 'now'> {
+  profile: Atom<Profile>;
+  isOnline: Atom<boolean>;
+  /** False until the first sync after sign-in has brought something. */
+  hasCache: Atom<boolean>;
+  /** Half-written forms, by form. */
+  drafts: Shelf<object>;
+  sync: Sync['run'];
+  watch: Sync['watch'];
+  /** Runs a command on the server now, for admin work and for records that are not cached. */
+  send: <Name extends CommandName>(name: Name, input: Typed<Name>) => Promise<Refusal | undefined>;
+  changePassword: (change: PasswordChange) => Promise<Refusal | undefined>;
+  /** Unsent work always stays, for when this user next signs in. */
+  close: (options: { wipeCache: boolean }) => Promise<void>;
+}
+
+export interface SessionOwner {
+  profile: Atom<Profile>;
+  onContact: (contact: Contact) => Promise<void>;
+  onRefused: (refusal: Refusal) => void;
+}
+
+async function openWorkspace(
+  host: Host,
+  owner: SessionOwner,
+  signal: AbortSignal,
+): Promise<Workspace> {
+  const { platform, store } = host;
+  const { profile, onContact } = owner;
+  const userId = store.get(profile).user.id;
+
+  function onRefused(refusal: Refusal): void {
+    if (!signal.aborted) owner.onRefused(refusal);
+  }
+
+  const api = await openApi(platform, { userId, onGrant: onContact, onRefused });
+  const outbox: Workspace['outbox'] = await openShelf(host, `${userId}/outbox`);
+  const documents: Workspace['documents'] = await openShelf(host, `${userId}/documents`, {
+    isCache: true,
+  });
+  return {
+    ...host,
+    api,
+    documents,
+    outbox,
+    state: createState(profile, documents, outbox),
+    isOnline: atom(true),
+    events: createNanoEvents(),
+    signal,
+    now: () => correctedNow(platform, store.get(profile)),
+    onContact,
+  };
+}
+
+export async function openSession(host: Host, owner: SessionOwner): Promise<Session> {
+  const { platform, store } = host;
+  const ending = new AbortController();
+  const workspace = await openWorkspace(host, owner, ending.signal);
+  const { api, documents, state, isOnline } = workspace;
+  const drafts = await openShelf<object>(host, `${store.get(state.user).id}/drafts`);
+
+  const sync = createSync(workspace);
+  const live = createLiveChannel(workspace, sync);
+
+  // A device can be wrong about having no network, so only a failed call means offline.
+  const stopWatching = platform.network.watch(() => {
+    void sync.run();
+    void live.connect();
+  });
+
+  function thenSync(call: Promise<unknown>): Promise<Refusal | undefined> {
+    return call.then(sync.run).then(() => undefined, refusalOf);
+  }
+
+  return {
+    ...state,
+    ...createOutbox(workspace, sync.run),
+    profile: owner.profile,
+    api,
+    events: workspace.events,
+    now: workspace.now,
+    isOnline,
+    hasCache: atom((get) => get(documents.entries).size > 0),
+    drafts,
+    sync: sync.run,
+    watch: sync.watch,
+    send: (name, input) => thenSync(api.post(`/api/commands/${name}`, input)),
+    changePassword: (change) => thenSync(api.post('/api/auth/password', change)),
+    async close({ wipeCache }) {
+      ending.abort();
+      stopWatching();
+      for (const shelf of [documents, workspace.outbox, drafts]) shelf.close();
+      if (wipeCache) await emptyShelf(documents);
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { RefusalError } from '@fsc/domain/refusals';
+import { MINUTE_MS } from '@fsc/domain/time/calendar';
+import { backoffMs } from '../http/backoff';
+import { Unreachable } from '../http/transport';
+import { emptyShelf } from '../storage/shelf';
+import type { Workspace } from '../workspace';
+import { exchange } from './exchange';
+
+/** The live channel usually prompts a sync. This catches whatever it missed. */
+const QUIET_INTERVAL_MS = 2 * MINUTE_MS;
+
+export interface Sync {
+  /** Resolves after a sync that began later than this call. A failure is retried, not thrown. */
+  run: () => Promise<void>;
+  /** Runs `work` while no sync does, in any tab. */
+  between: (work: () => Promise<void>) => Promise<void>;
+  /** Keeps a complaint on the device, however old, until the returned function is called. */
+  watch: (complaintId: string) => () => void;
+}
+
+export function createSync(workspace: Workspace): Sync {
+  const { platform, store, state, isOnline, signal, events } = workspace;
+  const lockName = `${store.get(state.user).id}/sync`;
+  const watchedIds: string[] = [];
+  let queued: Promise<void> | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+
+  async function attempt(): Promise<void> {
+    const unsentBefore = store.get(state.unsent).length;
+    try {
+      await exchange(workspace, watchedIds);
+      const sent = unsentBefore - store.get(state.unsent).length;
+      if (failures > 0 && sent > 0) events.emit('caughtUp', sent);
+      failures = 0;
+      store.set(isOnline, true);
+    } catch (error) {
+      failures += 1;
+      if (error instanceof Unreachable) store.set(isOnline, false);
+      const mayReadNothing = error instanceof RefusalError && error.refusal.status === 403;
+      if (mayReadNothing) await emptyShelf(workspace.documents);
+    }
+  }
+
+  function scheduleNext(): void {
+    if (signal.aborted) return;
+    timer = setTimeout(() => void run(), failures > 0 ? backoffMs(failures) : QUIET_INTERVAL_MS);
+  }
+
+  function between(work: () => Promise<void>): Promise<void> {
+    return platform.tabs.exclusive(lockName, async () => {
+      if (!signal.aborted) await work();
+    });
+  }
+
+  function run(): Promise<void> {
+    queued ??= between(async () => {
+      queued = undefined;
+      clearTimeout(timer);
+      await attempt().finally(scheduleNext);
+    });
+    return queued;
+  }
+
+  signal.addEventListener('abort', () => clearTimeout(timer));
+  return {
+    run,
+    between,
+    watch(complaintId) {
+      watchedIds.push(complaintId);
+      return () => watchedIds.splice(watchedIds.indexOf(complaintId), 1);
+    },
+  };
+}
