@@ -1,0 +1,147 @@
+import { hash, randomUUID } from 'node:crypto';
+import { update } from '@fsc/domain/changes/change';
+import type { RecordRef } from '@fsc/domain/commands/command';
+import type { InputOf } from '@fsc/domain/commands/registry';
+import type { Complaint, Status } from '@fsc/domain/complaints/complaint';
+import type { EvidenceTag } from '@fsc/domain/evidence/evidence';
+import { addHours, dayOf } from '@fsc/domain/time/calendar';
+import { inJournal } from '@fsc/server/journal/journal';
+import type { Services } from '@fsc/server/services';
+import type { Username } from './accounts';
+import { act } from './act';
+import type { parts } from './catalogues';
+import { sampleId } from './ids';
+import { drawInverter, drawSignature } from './pictures';
+import { siteChoice, type SampleSerial } from './sites';
+
+export interface Report extends Pick<Complaint, 'category' | 'description' | 'priority'> {
+  serialNo: SampleSerial;
+  hoursAgo: number;
+  supervisor?: Username;
+  assignee?: Username;
+}
+
+/** The things that people do on a sample complaint. Each takes a few minutes of its own clock. */
+export interface Job {
+  wait: (hours: number) => void;
+  planVisit: (hoursFromNow: number, nextAction: string) => Promise<void>;
+  arrive: () => Promise<void>;
+  leave: (outcome: string) => Promise<void>;
+  log: (entry: Omit<InputOf<'addWorkLog'>, keyof RecordRef>) => Promise<void>;
+  photo: (tag: EvidenceTag) => Promise<string>;
+  requestPart: (code: keyof typeof parts, reason: string) => Promise<RecordRef>;
+  fitPart: (request: RecordRef) => Promise<void>;
+  swap: (newSerial: string) => Promise<void>;
+  resolve: (resolution: string) => Promise<void>;
+  close: () => Promise<void>;
+}
+
+async function addPhoto(
+  services: Services,
+  by: Username,
+  ref: RecordRef,
+  tag: EvidenceTag,
+): Promise<void> {
+  const bytes = await drawInverter(tag !== 'defect');
+  const file = { sha256: hash('sha256', bytes), sizeBytes: bytes.length };
+  await act(services, by, 'addEvidence', {
+    ...ref,
+    ...file,
+    tag,
+    source: 'camera',
+    mediaType: 'image/jpeg',
+  });
+
+  await inJournal(services, async (journal) => {
+    const complaint = await journal.open(ref.complaintId);
+    const item = complaint?.evidence.find(({ id }) => id === ref.id);
+    if (!item) return;
+    const changes = [update('evidence', item, { uploadState: 'done' })];
+    const files = [{ key: item.objectKey, bytes }];
+    journal.record([{ action: 'receiveEvidence', complaint, changes, files }], { actorId: null });
+  });
+}
+
+export async function logComplaint(services: Services, name: string, report: Report): Promise<Job> {
+  const { hoursAgo, supervisor = 'supervisor', assignee, ...fields } = report;
+  const worker = assignee ?? supervisor;
+  const complaintId = sampleId('complaint', name);
+  const now = services.clock.now();
+  const site = siteChoice(report.serialNo, dayOf(now, services.settings.organisation.timeZone));
+  const newRef = (): RecordRef => ({ id: randomUUID(), complaintId });
+  const visit = newRef();
+  let time = addHours(now, -hoursAgo);
+
+  function later(): Services {
+    const at = time;
+    time = addHours(time, 0.15);
+    return { ...services, clock: { now: () => at } };
+  }
+
+  function move(by: Username, from: Status, to: Status): Promise<void> {
+    return act(later(), by, 'changeStatus', { complaintId, from, to });
+  }
+
+  const assigneeId = assignee && sampleId('user', assignee);
+  await act(later(), supervisor, 'createComplaint', {
+    id: complaintId,
+    ...fields,
+    ...site,
+    assigneeId,
+  });
+
+  const job: Job = {
+    wait(hours) {
+      time = addHours(time, hours);
+    },
+    planVisit: (hours, nextAction) =>
+      act(later(), worker, 'planVisit', {
+        ...newRef(),
+        plannedAt: addHours(now, hours),
+        nextAction,
+      }),
+    async arrive() {
+      const { lat, lng } = site.customer;
+      await act(later(), worker, 'checkIn', { ...visit, lat, lng });
+      await move(worker, 'Open', 'InProgress');
+    },
+    leave: (outcome) => act(later(), worker, 'checkOut', { ...visit, outcome }),
+    log: (entry) => act(later(), worker, 'addWorkLog', { ...newRef(), ...entry }),
+    async photo(tag) {
+      const ref = newRef();
+      await addPhoto(later(), worker, ref, tag);
+      return ref.id;
+    },
+    async requestPart(code, reason) {
+      const ref = newRef();
+      await act(later(), worker, 'requestPart', {
+        ...ref,
+        partId: sampleId('part', code),
+        qty: 1,
+        reason,
+      });
+      return ref;
+    },
+    async fitPart(request) {
+      await act(later(), supervisor, 'decidePart', { ...request, status: 'approved' });
+      await act(later(), worker, 'installPart', request);
+    },
+    async swap(newSerial) {
+      const evidenceIds = [await job.photo('replacement')];
+      const swap = { ...newRef(), oldSerial: report.serialNo, newSerial, evidenceIds };
+      await act(later(), worker, 'recordReplacement', swap);
+    },
+    async resolve(text) {
+      await job.log({ type: 'resolution', text });
+      await act(later(), worker, 'recordSignOff', {
+        ...newRef(),
+        customerName: site.customer.name,
+        signaturePng: await drawSignature(),
+        summary: `Reported: ${report.description}\nWork done: ${text}`,
+      });
+      await move(worker, 'InProgress', 'Resolved');
+    },
+    close: () => move(supervisor, 'Resolved', 'Closed'),
+  };
+  return job;
+}
