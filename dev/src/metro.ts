@@ -24,6 +24,7 @@ export async function startMetro(): Promise<Metro> {
       ...process.env,
       CI: 'false',
       EXPO_OFFLINE: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
     },

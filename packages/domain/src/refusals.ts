@@ -46,6 +46,7 @@ const catalogue = {
   'resolution-required': [409, 'Resolution log required'],
   'note-required': [400, 'Say why the complaint is reopened'],
   'signature-required': [400, 'Draw a signature on the pad'],
+  'signature-not-captured': [400, 'The signature could not be saved. Try again'],
 
   'visit-started': [409, 'This visit has already started'],
   'visit-not-started': [409, 'Check in before checking out'],

@@ -30,7 +30,7 @@ function storedColumns(table: Table): string[] {
 }
 
 function asJson(rows: object[]): string {
-  return JSON.stringify(rows.map((row) => mapKeys(row, (_value, field) => sqlName(field))));
+  return JSON.stringify(rows.map((row) => mapKeys(row, (_value, field) => sqlName(String(field)))));
 }
 
 export function insertRows(table: string, fields: string[], rows: object[]): Sql {

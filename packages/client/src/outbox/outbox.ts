@@ -11,7 +11,7 @@ import { askServerFirst } from './ask-first';
 import { needsAttention, type OutboxEntry } from './entry';
 
 /** A command's fields as a form holds them. The command's schema checks and converts the values. */
-export type Typed<Name extends CommandName> = { [Field in keyof InputOf<Name>]: unknown };
+export type Typed<Name extends CommandName> = { [Field in keyof InputOf<Name>]?: unknown };
 
 /** Each call resolves once its change is on disk, or else with the reason that it was not saved. */
 export interface Outbox {

@@ -1,6 +1,12 @@
 export const roles = ['technician', 'supervisor', 'admin'] as const;
 export type Role = (typeof roles)[number];
 
+export const roleLabels: Record<Role, string> = {
+  technician: 'Technician',
+  supervisor: 'Supervisor',
+  admin: 'Admin',
+};
+
 /** What colleagues may know of each other. */
 export interface Person {
   id: string;

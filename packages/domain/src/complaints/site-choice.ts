@@ -50,7 +50,7 @@ function createSite(context: Context, choice: Required<SiteChoice>): ChosenSite 
 }
 
 /** A unit typed in offline often exists already. It is the same one if its owner matches too. */
-export function isSameOwner(owner: NewCustomer, typed: NewCustomer): boolean {
+function isSameOwner(owner: NewCustomer, typed: NewCustomer): boolean {
   return owner.regionId === typed.regionId && isSamePhone(owner.phone, typed.phone);
 }
 
@@ -58,14 +58,14 @@ export function chooseSite(context: Context, choice: SiteChoice): ChosenSite | R
   const { actor, site: picked, siteBySerial: known } = context;
   const { serialNo, customer, unit } = choice;
 
-  function useIfServed(site: Site | undefined, otherwise: Refusal): ChosenSite | Refusal {
+  function takeIfServed(site: Site | undefined, otherwise: Refusal): ChosenSite | Refusal {
     return site && mayServe(actor, site.customer) ? { site, changes: [] } : otherwise;
   }
 
-  if (!customer || !unit) return useIfServed(known, refuse('unknown-serial', 'serialNo'));
-  if (picked) return useIfServed(picked, refuse('not-permitted'));
+  if (!customer || !unit) return takeIfServed(known, refuse('unknown-serial', 'serialNo'));
+  if (picked) return takeIfServed(picked, refuse('not-permitted'));
   if (!known) return createSite(context, { serialNo, customer, unit });
 
   const inUse = refuse('serial-in-use', 'serialNo');
-  return isSameOwner(known.customer, customer) ? useIfServed(known, inUse) : inUse;
+  return isSameOwner(known.customer, customer) ? takeIfServed(known, inUse) : inUse;
 }

@@ -82,7 +82,7 @@ export function wholeNumber(label: string, min: number, max: number): Joi.Number
   return decimal(sentence).integer().min(min).max(max);
 }
 
-function isDay(value: string): boolean {
+export function isDay(value: string): boolean {
   return DAY.test(value) && new Date(value).toJSON()?.startsWith(value);
 }
 

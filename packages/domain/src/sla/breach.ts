@@ -11,6 +11,16 @@ export function isBreached(
   return (resolvedAt ?? now) > dueAt;
 }
 
+/** Unresolved and not yet late, with a quarter or less of its time left. */
+export function isDueSoon(
+  { createdAt, resolvedAt, dueAt }: Pick<Complaint, 'createdAt' | 'resolvedAt' | 'dueAt'>,
+  now: Instant,
+): boolean {
+  const left = Date.parse(dueAt) - Date.parse(now);
+  const allowed = Date.parse(dueAt) - Date.parse(createdAt);
+  return resolvedAt === null && left >= 0 && left <= allowed / 4;
+}
+
 /** Brings the breach flag into line with the rule. Each recipient is alerted once per deadline. */
 export function breachSteps(complaint: Complaint, now: Instant): Step[] {
   const slaBreached = isBreached(complaint, now);
