@@ -1,0 +1,18 @@
+import type { Platform } from '@fsc/client/platform';
+import { singleTab } from '@fsc/client/storage/single-tab';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { network } from './network';
+import { secrets } from './secrets';
+
+export const platform: Platform = {
+  serverUrl: (process.env.EXPO_PUBLIC_SERVER_URL ?? '').replace(/\/+$/, ''),
+  fetch: (url, init) => fetch(url, init),
+  openSocket: (url) => new WebSocket(url),
+  storage: createAsyncStorage('field-service'),
+  secrets,
+  tabs: singleTab(),
+  network,
+  newId: randomUUID,
+  now: () => Date.now(),
+};

@@ -1,0 +1,13 @@
+import '@expo/metro-runtime';
+import { start } from '@fsc/screens';
+import { captureRef } from 'react-native-view-shot';
+import { alerts } from './alerts';
+import { DateInput } from './date-input';
+import { platform } from './platform';
+
+start({
+  platform,
+  alerts,
+  captureView: (view, size) => captureRef(view, { ...size, format: 'png', result: 'base64' }),
+  DateInput,
+});

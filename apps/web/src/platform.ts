@@ -1,0 +1,17 @@
+import type { Platform } from '@fsc/client/platform';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { network } from './network';
+import { createSecrets } from './secrets';
+import { createTabs } from './tabs';
+
+export const platform: Platform = {
+  serverUrl: location.origin,
+  fetch: (url, init) => fetch(url, init),
+  openSocket: (url) => new WebSocket(url),
+  storage: createAsyncStorage('field-service'),
+  secrets: createSecrets(),
+  tabs: createTabs(),
+  network,
+  newId: () => crypto.randomUUID(),
+  now: () => Date.now(),
+};

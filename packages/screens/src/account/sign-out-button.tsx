@@ -1,0 +1,37 @@
+import { useAtomValue } from 'jotai';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../kit/button';
+import { Confirm } from '../kit/sheet';
+import { useClient, useSession } from '../session/context';
+
+export function SignOutButton({ beforehand }: { beforehand?: () => void }): ReactNode {
+  const client = useClient();
+  const unsent = useAtomValue(useSession().unsent).length;
+  const [isAsking, setAsking] = useState(false);
+
+  function signOut(): Promise<void> {
+    beforehand?.();
+    return client.signOut();
+  }
+
+  return (
+    <>
+      <Button
+        label="Sign out"
+        tone="danger"
+        icon={LogOut}
+        onPress={unsent > 0 ? () => setAsking(true) : signOut}
+      />
+      {isAsking && (
+        <Confirm
+          title={unsent === 1 ? '1 item is not sent yet' : `${unsent} items are not sent yet`}
+          text="Unsent work stays on this device and is sent when you next sign in here. Nobody else can see or send it."
+          action="Sign out anyway"
+          onConfirm={signOut}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { ticketLabel } from '@fsc/domain/complaints/complaint';
+import { siteOf } from '@fsc/domain/complaints/document';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Inline } from '../kit/layout';
+import { Tabs } from '../kit/tabs';
+import { Screen } from '../shell/screen';
+import { TransitionButtons } from '../status/transition-buttons';
+import { SyncMark } from '../sync/sync-mark';
+import { DueBadge, PriorityBadge, StatusBadge } from './badges';
+import { useComplaint } from './context';
+import { complaintTabs } from './tabs';
+
+export function DetailScreen(): ReactNode {
+  const complaint = useComplaint();
+  const { tab } = useLocalSearchParams<{ tab?: string }>();
+  const { key, Content } = complaintTabs.find((each) => each.key === tab) ?? complaintTabs[0];
+
+  return (
+    <Screen
+      title={ticketLabel(complaint)}
+      subtitle={siteOf(complaint).customer.name}
+      back="phone"
+      actions={<TransitionButtons />}
+      scrollKey={key}
+      header={
+        <>
+          <Inline wrap role="group" aria-label="Status">
+            <StatusBadge status={complaint.status} />
+            <PriorityBadge priority={complaint.priority} />
+            <DueBadge complaint={complaint} />
+            <SyncMark id={complaint.id} />
+          </Inline>
+          <Tabs
+            tabs={complaintTabs}
+            selected={key}
+            onSelect={(next) => router.setParams({ tab: next })}
+          />
+        </>
+      }
+    >
+      <Content />
+    </Screen>
+  );
+}

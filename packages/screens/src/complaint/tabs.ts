@@ -1,0 +1,12 @@
+import Info from 'lucide-react-native/icons/info';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Signature from 'lucide-react-native/icons/signature';
+import { OverviewTab } from '../overview/overview-tab';
+import { SignOffTab } from '../sign-off/sign-off-tab';
+import { WorkLogTab } from '../work-log/work-log-tab';
+
+export const complaintTabs = [
+  { key: 'overview', label: 'Overview', icon: Info, Content: OverviewTab },
+  { key: 'work-log', label: 'Work log', icon: NotebookPen, Content: WorkLogTab },
+  { key: 'sign-off', label: 'Sign-off', icon: Signature, Content: SignOffTab },
+] as const;

@@ -1,0 +1,56 @@
+import { debounce, isEqual, noop, pickBy } from 'es-toolkit';
+import { useStore } from 'jotai';
+import { useEffect, useMemo, useState } from 'react';
+import type { Refusal } from '@fsc/domain/refusals';
+import { useSession } from '../session/context';
+import { useForm, type Form, type FormOptions, type Values } from './use-form';
+
+const SAVE_AFTER_MS = 200;
+
+interface Options extends Omit<FormOptions, 'send'> {
+  /** Names the draft, such as `log/{complaintId}`. */
+  draft: string;
+  /** `edits` holds only the fields that differ from what the form opened with. */
+  send: (values: Values, edits: Values) => Promise<Refusal | undefined>;
+}
+
+function editsOf(values: Values, opening: Values): Values {
+  return pickBy(values, (value, name) => !isEqual(value, opening[name]));
+}
+
+/** A form whose typing is kept on the device until it is saved, through Back or the app being killed. */
+export function useDraftedForm({ draft, defaults, send, onSaved }: Options): Form {
+  const { drafts } = useSession();
+  const store = useStore();
+  const [opening] = useState(defaults);
+
+  const keep = useMemo(
+    () =>
+      debounce((values: Values) => {
+        const edits = editsOf(values, opening);
+        // With full storage the draft is not kept, and saving the form says so.
+        drafts.change(() => ({ put: [[draft, edits]] })).catch(noop);
+      }, SAVE_AFTER_MS),
+    [draft, drafts, opening],
+  );
+
+  const form = useForm({
+    defaults: { ...opening, ...store.get(drafts.entries).get(draft) },
+    send: (values) => send(values, editsOf(values, opening)),
+    async onSaved(values) {
+      keep.cancel();
+      await Promise.all([drafts.change(() => ({ remove: [draft] })), onSaved?.(values)]);
+    },
+  });
+
+  const { subscribe } = form;
+  useEffect(() => {
+    const stop = subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) });
+    return () => {
+      stop();
+      keep.flush();
+    };
+  }, [keep, subscribe]);
+
+  return form;
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Column } from './layout';
+import { Detail, Text } from './text';
+
+export interface LabelProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A control with its label above it and its error right below. */
+export function Labelled({
+  label,
+  hint,
+  error,
+  children,
+}: LabelProps & { children: ReactNode }): ReactNode {
+  return (
+    <Column gap="xs">
+      <Text kind="label">{label}</Text>
+      {children}
+      {error ? (
+        <Text role="alert" kind="label" colour="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? <Detail>{hint}</Detail> : null}
+    </Column>
+  );
+}

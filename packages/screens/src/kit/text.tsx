@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { type, useColours, type Colour } from './theme';
+
+interface Props extends TextProps {
+  kind?: keyof typeof type;
+  colour?: Colour;
+  centred?: boolean;
+}
+
+export function Text({
+  kind = 'body',
+  colour = 'text',
+  centred,
+  style,
+  ...props
+}: Props): ReactNode {
+  const colours = useColours();
+  const look = { color: colours[colour], flexShrink: 1 };
+  return (
+    <NativeText {...props} style={[type[kind], look, centred && { textAlign: 'center' }, style]} />
+  );
+}
+
+/** Secondary text: who, when, hints. */
+export function Detail(props: Props): ReactNode {
+  return <Text kind="detail" colour="neutral" {...props} />;
+}
+
+export function Heading({ level, ...props }: Props & { level: 1 | 2 }): ReactNode {
+  return <Text role="heading" aria-level={level} {...props} />;
+}

@@ -1,0 +1,4 @@
+export { RootLayout as default } from '../shell/root-layout';
+
+/** Puts the list under any screen that is opened by its address, so that Back leads there. */
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,4 @@
+import { forComplaint } from '../../../complaint/for-complaint';
+import { AssignScreen } from '../../../assign/assign-screen';
+
+export default forComplaint(AssignScreen);

@@ -1,0 +1,4 @@
+import { forComplaint } from '../../../complaint/for-complaint';
+import { TimelineScreen } from '../../../complaint/timeline-screen';
+
+export default forComplaint(TimelineScreen);

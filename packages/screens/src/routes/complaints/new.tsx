@@ -1,0 +1,1 @@
+export { NewComplaintScreen as default } from '../../complaint-form/new-complaint-screen';

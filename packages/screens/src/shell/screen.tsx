@@ -1,0 +1,95 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../kit/icon';
+import { Column, Inline } from '../kit/layout';
+import { Page, type PageProps } from '../kit/page';
+import { Tap } from '../kit/tap';
+import { Detail, Heading, Text } from '../kit/text';
+import { size, space, useIsDesk } from '../kit/theme';
+import { useOrganisation } from '../session/state';
+import { SyncLine } from '../sync/sync-line';
+import { useGoBack } from './use-go-back';
+
+export interface ScreenProps extends PageProps {
+  title: string;
+  subtitle?: string;
+  /** `phone` is for screens that a desk reaches from its side bar or list, and `never` for tabs. */
+  back?: 'always' | 'phone' | 'never';
+  /** Buttons beside the title. */
+  actions?: ReactNode;
+}
+
+function BackButton(): ReactNode {
+  return (
+    <Tap onPress={useGoBack()} style={styles.back}>
+      <Icon glyph={ChevronLeft} colour="accent" size={26} />
+      <Text kind="strong" colour="accent">
+        Back
+      </Text>
+    </Tap>
+  );
+}
+
+function TopBar({ back }: Pick<ScreenProps, 'back'>): ReactNode {
+  const { name } = useOrganisation();
+  if (useIsDesk())
+    return <Inline style={styles.deskBar}>{back === 'always' && <BackButton />}</Inline>;
+  return (
+    <Inline style={styles.spread}>
+      {back === 'never' ? (
+        <Text kind="label" colour="neutral" numberOfLines={1}>
+          {name}
+        </Text>
+      ) : (
+        <BackButton />
+      )}
+      <SyncLine />
+    </Inline>
+  );
+}
+
+/** A screen behind sign-in: Back, the sync line and a large title over a page. */
+export function Screen({
+  title,
+  subtitle,
+  back = 'always',
+  actions,
+  header,
+  ...page
+}: ScreenProps): ReactNode {
+  return (
+    <Page
+      {...page}
+      header={
+        <>
+          <TopBar back={back} />
+          <Column gap="s">
+            <Inline wrap style={[styles.spread, styles.titleRow]}>
+              <Column gap="none" style={styles.titles}>
+                <Heading level={1} kind="title" numberOfLines={2}>
+                  {title}
+                </Heading>
+                {subtitle ? <Detail numberOfLines={2}>{subtitle}</Detail> : null}
+              </Column>
+              {actions ? (
+                <Inline wrap style={styles.titles}>
+                  {actions}
+                </Inline>
+              ) : null}
+            </Inline>
+            {header}
+          </Column>
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  back: { flexDirection: 'row', alignItems: 'center', marginLeft: -space.s, paddingRight: space.m },
+  deskBar: { minHeight: space.m },
+  spread: { justifyContent: 'space-between' },
+  titleRow: { minHeight: size.target },
+  titles: { flexShrink: 1 },
+});

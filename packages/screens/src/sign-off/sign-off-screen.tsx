@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { captionOf, useComplaint } from '../complaint/context';
+import { Fields, TextField } from '../forms/fields';
+import { FormScreen } from '../forms/form-screen';
+import { useDraftedForm } from '../forms/use-drafted-form';
+import { useNewId } from '../forms/use-new-id';
+import { Group } from '../kit/group';
+import { useSession } from '../session/context';
+import { useGoBack } from '../shell/use-go-back';
+import { SignatureField, useSignaturePad } from './signature-field';
+import { Summary } from './summary';
+import { useWorkSummary } from './use-work-summary';
+
+export function SignOffScreen(): ReactNode {
+  const complaint = useComplaint();
+  const { id: complaintId, reopenCount } = complaint;
+  const { submit } = useSession();
+  const id = useNewId();
+  const summary = useWorkSummary();
+  const pad = useSignaturePad();
+
+  const form = useDraftedForm({
+    draft: `sign-off/${complaintId}/${reopenCount}`,
+    defaults: { customerName: complaint.customer.name, remark: '', strokes: [] },
+    async send({ customerName, remark, strokes }) {
+      const signaturePng = await pad.capture(strokes);
+      if (typeof signaturePng !== 'string') return signaturePng;
+      return submit('recordSignOff', {
+        id,
+        complaintId,
+        customerName,
+        remark,
+        signaturePng,
+        summary,
+        reopenCount,
+      });
+    },
+    onSaved: useGoBack(),
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title="Customer sign-off"
+      subtitle={captionOf(complaint)}
+      saveLabel="Save signature"
+      scroll={pad.scroll}
+    >
+      <Group title="Work summary">
+        <Summary text={summary} />
+      </Group>
+      <Fields>
+        <SignatureField pad={pad} />
+        <TextField name="customerName" label="Signed by" autoCapitalize="words" />
+        <TextField name="remark" label="Remark" hint="Optional" />
+      </Fields>
+    </FormScreen>
+  );
+}

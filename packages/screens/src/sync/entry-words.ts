@@ -1,0 +1,36 @@
+import type { OutboxEntry } from '@fsc/client/outbox/entry';
+import { actionLabels } from '@fsc/domain/audit/actions';
+import { statuses, statusLabels } from '@fsc/domain/complaints/complaint';
+
+/** The input fields that hold what a person typed. */
+const TYPED_FIELDS = [
+  'serialNo',
+  'oldSerial',
+  'newSerial',
+  'assignedSerial',
+  'name',
+  'customerName',
+  'phone',
+  'address',
+  'description',
+  'testName',
+  'text',
+  'nextAction',
+  'outcome',
+  'reason',
+  'remark',
+  'note',
+];
+
+export function titleOf({ name, input }: Pick<OutboxEntry, 'name' | 'input'>): string {
+  const to = statuses.find((status) => 'to' in input && input.to === status);
+  return to ? `Change to ${statusLabels[to]}` : actionLabels[name];
+}
+
+/** The words in an unsent command, so that they can be read even if it never goes through. */
+export function wordsOf({ input }: Pick<OutboxEntry, 'input'>): string {
+  const values = new Map<string, unknown>(Object.entries(input));
+  return TYPED_FIELDS.map((field) => values.get(field))
+    .filter((value) => typeof value === 'string')
+    .join(' · ');
+}

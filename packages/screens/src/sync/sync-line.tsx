@@ -1,0 +1,47 @@
+import type { OutboxEntry } from '@fsc/client/outbox/entry';
+import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ComponentProps, ReactNode } from 'react';
+import { Badge } from '../kit/badge';
+import { Tap } from '../kit/tap';
+import { useSession } from '../session/context';
+import { useIsOnline } from '../session/state';
+import { useTimes } from '../time/use-times';
+
+function summarise(
+  unsent: OutboxEntry[],
+  isOnline: boolean,
+  syncedAt: string,
+): ComponentProps<typeof Badge> {
+  const stuck = unsent.filter(({ state }) => state !== 'pending').length;
+  if (stuck > 0) {
+    return {
+      label: `Needs attention (${stuck})`,
+      tone: 'danger',
+      icon: TriangleAlert,
+      solid: true,
+    };
+  }
+  if (unsent.length > 0) {
+    const icon = isOnline ? CloudUpload : CloudOff;
+    return { label: `${unsent.length} pending sync`, tone: 'warning', icon };
+  }
+  const label = `All sent ${syncedAt}`;
+  return isOnline ? { label, tone: 'success', icon: CloudCheck } : { label, icon: CloudOff };
+}
+
+/** The permanent line that says whether everything has reached the server. */
+export function SyncLine(): ReactNode {
+  const session = useSession();
+  const unsent = useAtomValue(session.unsent);
+  const syncedAt = useTimes().clock(useAtomValue(session.profile).serverTime);
+  return (
+    <Tap onPress={() => router.navigate('/sync')} style={{ alignItems: 'center' }}>
+      <Badge {...summarise(unsent, useIsOnline(), syncedAt)} />
+    </Tap>
+  );
+}

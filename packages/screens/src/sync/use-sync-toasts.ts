@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { toast } from 'sonner-native';
+import { useSession } from '../session/context';
+import { titleOf } from './entry-words';
+
+export function useSyncToasts(): void {
+  const { events } = useSession();
+
+  useEffect(() => {
+    const stops = [
+      events.on('turnedDown', (entry) => {
+        toast.error(entry.refusal?.detail ?? 'Needs attention', { description: titleOf(entry) });
+      }),
+      events.on('caughtUp', (count) => {
+        toast.success(count === 1 ? '1 item synced' : `${count} items synced`);
+      }),
+    ];
+    return () => {
+      for (const stop of stops) stop();
+    };
+  }, [events]);
+}
