@@ -3,11 +3,15 @@ import { start } from '@fsc/screens';
 import { captureRef } from 'react-native-view-shot';
 import { alerts } from './alerts';
 import { DateInput } from './date-input';
+import { links } from './links';
+import { location } from './location';
 import { platform } from './platform';
 
 start({
   platform,
   alerts,
   captureView: (view, size) => captureRef(view, { ...size, format: 'png', result: 'base64' }),
+  links,
+  location,
   DateInput,
 });

@@ -9,6 +9,11 @@ export function digitsOf(phoneNumber: string): string {
   return phoneNumber.replace(/\D/g, '');
 }
 
+/** The number as a dialler takes it. */
+export function diallable(phoneNumber: string): string {
+  return phoneNumber.replace(/(?<=\+\d+ ?)\(0\)|[^\d+]/g, '');
+}
+
 export const phone = saying(
   'Phone must be 7–15 digits',
   Joi.string()

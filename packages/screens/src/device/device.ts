@@ -2,6 +2,8 @@ import type { Platform } from '@fsc/client/platform';
 import type { ComponentType } from 'react';
 import type { Alerts } from './alerts';
 import type { DateInputProps } from './date-input';
+import type { Links } from './links';
+import type { DeviceLocation } from './location';
 import type { CaptureView } from './signature';
 
 /** Everything that the screens need from a phone or a browser. The entry point hands it in. */
@@ -9,5 +11,7 @@ export interface Device {
   platform: Platform;
   alerts: Alerts;
   captureView: CaptureView;
+  links: Links;
+  location: DeviceLocation;
   DateInput: ComponentType<DateInputProps>;
 }
