@@ -2,6 +2,7 @@ import type { Role } from '@fsc/domain/accounts/user';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleEllipsis from 'lucide-react-native/icons/circle-ellipsis';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Settings from 'lucide-react-native/icons/settings';
 import type { Glyph } from '../kit/icon';
 import { useUser } from '../session/state';
 
@@ -18,6 +19,7 @@ export interface Destination {
 const destinations: Destination[] = [
   { path: '/', label: 'Complaints', icon: ClipboardList, inTabBar: true },
   { path: '/notifications', label: 'Notifications', icon: Bell, inTabBar: true },
+  { path: '/admin', label: 'Admin', icon: Settings, roles: ['admin'] },
   { path: '/more', label: 'More', icon: CircleEllipsis, inTabBar: true },
 ];
 
