@@ -3,6 +3,7 @@ import type { Username } from '@fsc/dev/sample/accounts';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { startServer, type TestServer } from '../support/server';
 import { signIn, syncLine } from './actions';
+import { crashOnPolicyViolation } from './content-policy';
 import { closeSocketsWhenOffline } from './network';
 
 export const PHONE = { width: 390, height: 844 };
@@ -34,6 +35,7 @@ export const test = base.extend<{ server: TestServer; open: Open }>({
       const context = await browser.newContext({ ...defaults, ...options });
       contexts.push(context);
       await closeSocketsWhenOffline(context);
+      await crashOnPolicyViolation(context);
       context.on('weberror', (crash) => crashes.push(crash.error()));
 
       const page = await context.newPage();

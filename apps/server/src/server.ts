@@ -4,6 +4,7 @@ import websocket from '@fastify/websocket';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { requireAccounts } from './auth/guard';
 import { answerErrorsAsProblems, sendProblem } from './http/problems';
+import { sendSecurityHeaders } from './http/security-headers';
 import * as features from './routes';
 import type { Services } from './services';
 
@@ -15,9 +16,11 @@ export async function createServer(services: Services): Promise<FastifyInstance>
   const app = fastify({
     loggerInstance,
     bodyLimit: BODY_LIMIT_BYTES,
+    trustProxy: services.settings.trustProxy,
     frameworkErrors: sendProblem,
   });
 
+  sendSecurityHeaders(app, services.settings.organisation.mapTileUrl);
   await app.register(cookie);
   await app.register(compress, { encodings: ['gzip'] });
   await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_LIMIT_BYTES } });

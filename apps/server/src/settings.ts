@@ -10,6 +10,8 @@ export interface Settings {
   databaseUrl: string;
   host: string;
   port: number;
+  /** The reverse proxies whose word is taken for a client's address and protocol. */
+  trustProxy: string[];
   tokenSecret: string;
   mediaDir: string;
   organisation: Organisation;
@@ -19,6 +21,7 @@ interface Variables {
   DATABASE_URL: string;
   HOST: string;
   PORT: number;
+  TRUST_PROXY: string[];
   TOKEN_SECRET: string;
   MEDIA_DIR: string;
   ORG_NAME: string;
@@ -36,6 +39,10 @@ const variables = Joi.object<Variables>({
   ),
   HOST: variable.default('127.0.0.1'),
   PORT: saying('Set PORT to a number up to 65535.', Joi.number().port().empty('').default(3000)),
+  TRUST_PROXY: saying(
+    'Set TRUST_PROXY to the addresses of your reverse proxies, such as 127.0.0.1 or 10.0.0.0/8,::1.',
+    variable.custom(splitAddresses).default([]),
+  ),
   TOKEN_SECRET: saying(
     'Set TOKEN_SECRET to 32 or more random characters, as `openssl rand -hex 32` prints.',
     variable.min(32).required(),
@@ -56,6 +63,10 @@ const variables = Joi.object<Variables>({
   ),
 }).unknown();
 
+function splitAddresses(list: string): string[] {
+  return Joi.attempt(list.split(/\s*,\s*/), Joi.array().items(Joi.string().ip()));
+}
+
 function requireKnownZone(timeZone: string): string {
   new Intl.DateTimeFormat('en', { timeZone }).format();
   return timeZone;
@@ -74,6 +85,7 @@ export function readSettings(source: NodeJS.ProcessEnv): Settings {
     databaseUrl: value.DATABASE_URL,
     host: value.HOST,
     port: value.PORT,
+    trustProxy: value.TRUST_PROXY,
     tokenSecret: value.TOKEN_SECRET,
     mediaDir: path.resolve(value.MEDIA_DIR),
     organisation: {
