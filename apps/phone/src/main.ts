@@ -2,14 +2,18 @@ import { start } from '@fsc/screens';
 import { alerts } from './alerts';
 import { captureView } from './capture-view';
 import { DateInput } from './date-input';
+import { downloads } from './downloads';
 import { links } from './links';
 import { location } from './location';
 import { platform } from './platform';
+import { pickSpreadsheet } from './spreadsheets';
 
 start({
   platform,
   alerts,
   captureView,
+  downloads,
+  pickSpreadsheet,
   links,
   location,
   DateInput,

@@ -3,14 +3,18 @@ import { start } from '@fsc/screens';
 import { captureRef } from 'react-native-view-shot';
 import { alerts } from './alerts';
 import { DateInput } from './date-input';
+import { downloads } from './downloads';
 import { links } from './links';
 import { location } from './location';
 import { platform } from './platform';
+import { pickSpreadsheet } from './spreadsheets';
 
 start({
   platform,
   alerts,
   captureView: (view, size) => captureRef(view, { ...size, format: 'png', result: 'base64' }),
+  downloads,
+  pickSpreadsheet,
   links,
   location,
   DateInput,

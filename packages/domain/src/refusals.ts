@@ -7,6 +7,10 @@ const catalogue = {
   'server-fault': [500, 'The server hit a fault and saved nothing. Try again'],
   'database-unavailable': [503, 'The server cannot reach its database. Try again shortly'],
   'not-saved': [507, 'Not saved: the storage is full. Free some space and try again'],
+  'download-failed': [
+    503,
+    'The download stopped. Check your connection and free space, then retry',
+  ],
   'needs-connection': [503, 'This needs a connection. Try again when you are online'],
 
   'wrong-credentials': [401, 'Wrong username or password'],

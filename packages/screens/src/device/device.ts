@@ -2,15 +2,19 @@ import type { Platform } from '@fsc/client/platform';
 import type { ComponentType } from 'react';
 import type { Alerts } from './alerts';
 import type { DateInputProps } from './date-input';
+import type { Downloads } from './downloads';
 import type { Links } from './links';
 import type { DeviceLocation } from './location';
 import type { CaptureView } from './signature';
+import type { PickSpreadsheet } from './spreadsheets';
 
 /** Everything that the screens need from a phone or a browser. The entry point hands it in. */
 export interface Device {
   platform: Platform;
   alerts: Alerts;
   captureView: CaptureView;
+  downloads: Downloads;
+  pickSpreadsheet: PickSpreadsheet;
   links: Links;
   location: DeviceLocation;
   DateInput: ComponentType<DateInputProps>;
