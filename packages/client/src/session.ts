@@ -1,5 +1,6 @@
 import type { PasswordChange } from '@fsc/domain/accounts/credentials';
 import type { CommandName } from '@fsc/domain/commands/registry';
+import type { HeldWorkChoice } from '@fsc/domain/held-work/rules';
 import type { Refusal } from '@fsc/domain/refusals';
 import { atom, type Atom } from 'jotai/vanilla';
 import { createNanoEvents } from 'nanoevents';
@@ -25,6 +26,10 @@ export interface Session extends State, Outbox, Pick<Workspace, 'api' | 'events'
   watch: Sync['watch'];
   /** Runs a command on the server now, for admin work and for records that are not cached. */
   send: <Name extends CommandName>(name: Name, input: Typed<Name>) => Promise<Refusal | undefined>;
+  settleHeldWork: (
+    verdict: 'accept' | 'dismiss',
+    choice: HeldWorkChoice,
+  ) => Promise<Refusal | undefined>;
   changePassword: (change: PasswordChange) => Promise<Refusal | undefined>;
   /** Unsent work always stays, for when this user next signs in. */
   close: (options: { wipeCache: boolean }) => Promise<void>;
@@ -101,6 +106,7 @@ export async function openSession(host: Host, owner: SessionOwner): Promise<Sess
     sync: sync.run,
     watch: sync.watch,
     send: (name, input) => thenSync(api.post(`/api/commands/${name}`, input)),
+    settleHeldWork: (verdict, choice) => thenSync(api.post(`/api/held-work/${verdict}`, choice)),
     changePassword: (change) => thenSync(api.post('/api/auth/password', change)),
     async close({ wipeCache }) {
       ending.abort();

@@ -44,6 +44,7 @@ const catalogue = {
   'invalid-assignee': [400, 'Choose an active technician or supervisor of this region'],
   'complaint-has-swap': [409, 'Void the swap before moving this complaint'],
   'status-conflict': [409, 'Status changed by another user'],
+  reassigned: [409, 'The complaint was reassigned before this reached the server'],
   'invalid-transition': [409, 'That status change is not allowed'],
   'assignee-required': [409, 'Assign the complaint before starting it'],
   'sign-off-required': [409, 'Customer sign-off required'],

@@ -10,6 +10,8 @@ import { instantAt, type Instant } from '@fsc/domain/time/calendar';
 export interface Submission extends Partial<Pick<Envelope, 'key' | 'at'>> {
   name: string;
   input: unknown;
+  /** From an outbox, so its author may since have lost the complaint without knowing. */
+  isQueued?: boolean;
 }
 
 interface OrderFacts {
@@ -17,6 +19,7 @@ interface OrderFacts {
   name: string;
   input: object;
   complaintId: string | null;
+  isQueued: boolean;
   at: Instant;
   receivedAt: Instant;
 }
@@ -30,8 +33,9 @@ function happenedAt(claimed: string | undefined, receivedAt: Instant): Instant {
   return epochMs >= 0 && epochMs < Date.parse(receivedAt) ? instantAt(epochMs) : receivedAt;
 }
 
-export function toOrder({ key, name, input, at }: Submission, receivedAt: Instant): Order {
-  const facts = { key, name, at: happenedAt(at, receivedAt), receivedAt };
+export function toOrder(submission: Submission, receivedAt: Instant): Order {
+  const { key, name, input, at, isQueued = false } = submission;
+  const facts = { key, name, isQueued, at: happenedAt(at, receivedAt), receivedAt };
   if (!isCommandName(name)) {
     return { ...facts, input: {}, complaintId: null, refusal: refuse('unknown-command') };
   }

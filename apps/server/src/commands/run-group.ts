@@ -3,9 +3,10 @@ import { applyStep, fileOpenedBy } from '@fsc/domain/changes/apply';
 import { evaluate, type Decision } from '@fsc/domain/commands/command';
 import type { Needs } from '@fsc/domain/commands/look-ups';
 import type { ComplaintFile } from '@fsc/domain/complaints/document';
-import { isRefusal } from '@fsc/domain/refusals';
+import { isRefusal, type Refusal } from '@fsc/domain/refusals';
 import type { Outcome } from '@fsc/domain/sync/protocol';
 import { isDroppedWhenRefused, waitsBehind } from '@fsc/domain/sync/waiting';
+import { holdIfLate } from '../held-work/hold';
 import type { Journal } from '../journal/journal';
 import { lookUp } from './look-ups';
 import type { Order } from './order';
@@ -37,9 +38,19 @@ function timeOf({ at }: Order, complaint: ComplaintFile | undefined): string {
   return complaint && complaint.createdAt > at ? complaint.createdAt : at;
 }
 
-async function apply(run: Run, order: Order): Promise<Outcome> {
+async function turnDown(run: Run, order: Order, refusal: Refusal): Promise<Outcome> {
+  const { journal, actor, timeZone, complaint } = run;
+  const refused: Outcome = { outcome: 'refused', refusal };
+  if (!order.isQueued || !complaint) return refused;
+
+  const times = { at: timeOf(order, complaint), receivedAt: order.receivedAt, timeZone };
+  return (await holdIfLate(journal, { actor, complaint, ...times }, order, refusal)) ?? refused;
+}
+
+/** Decides an order, records its steps and brings the run's complaint up to date. */
+export async function apply(run: Run, order: Order): Promise<Outcome> {
   const decision = await decide(run, order);
-  if (isRefusal(decision)) return { outcome: 'refused', refusal: decision };
+  if (isRefusal(decision)) return turnDown(run, order, decision);
 
   const at = timeOf(order, run.complaint);
   const stamp = { actorId: run.actor.id, at, receivedAt: order.receivedAt };
@@ -51,7 +62,8 @@ async function apply(run: Run, order: Order): Promise<Outcome> {
 }
 
 function isStuck(order: Order, { outcome }: Outcome): boolean {
-  return outcome === 'refused' ? !isDroppedWhenRefused(order) : outcome !== 'applied';
+  if (outcome === 'refused') return !isDroppedWhenRefused(order);
+  return outcome === 'failed' || outcome === 'waiting';
 }
 
 /**

@@ -60,6 +60,16 @@ export const columns: { [Name in Table]: Record<keyof Rows[Name], Kind> } = {
     auditCount: plain,
     auditHash: plain,
   },
+  heldWork: {
+    ...child,
+    authorId: plain,
+    name: plain,
+    input: plain,
+    at: time,
+    state: plain,
+    obstacle: plain,
+    decidedAt: time,
+  },
   visits: {
     ...child,
     technicianId: plain,

@@ -6,8 +6,8 @@ import type { AuditedStep } from '../audit/chain';
 export function insertNotifications(steps: AuditedStep[]): Sql | undefined {
   const notices = steps.flatMap(({ notices: asked = [], event }) =>
     asked.map((notice) => ({
-      ...notice,
       complaintId: event.complaintId,
+      ...notice,
       createdAt: event.receivedAt,
       skipUserId: typesSentToActor.includes(notice.type) ? null : event.actorId,
     })),

@@ -1,18 +1,17 @@
 import type { Person } from '@fsc/domain/accounts/user';
 import {
-  complaintKey,
   digestOf,
-  INBOX_KEY,
   splitKey,
   syncLimits,
   type SyncReply,
   type SyncRequest,
   type Version,
 } from '@fsc/domain/sync/protocol';
-import { difference, partition } from 'es-toolkit';
+import { difference, groupBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { loadReadable } from '../complaints/load';
 import { valueOf, type Queryable } from '../database/database';
+import { loadHeldWork } from '../held-work/documents';
 import { loadInbox } from '../notifications/inbox';
 import type { Services } from '../services';
 import { loadCataloguePages } from './catalogues';
@@ -50,29 +49,33 @@ async function compare(
   };
 }
 
+function idsIn(keys: string[] = []): string[] {
+  return keys.map((key) => splitKey(key)[1]);
+}
+
 async function loadDocuments(db: Queryable, user: Person, keys: string[]): Promise<RawDocument[]> {
-  const [complaints, others] = partition(keys, (key) => splitKey(key)[0] === 'complaints');
-  const complaintIds = complaints.map((key) => splitKey(key)[1]);
+  const { complaints, heldWork, inbox, ...catalogues } = groupBy(keys, (key) => splitKey(key)[0]);
   const loaded = await Promise.all([
-    loadCataloguePages(db, difference(others, [INBOX_KEY])),
-    others.includes(INBOX_KEY) ? loadInbox(db, user) : [],
-    loadReadable(db, user, complaintIds),
+    loadCataloguePages(db, Object.values(catalogues).flat()),
+    inbox ? loadInbox(db, user) : [],
+    loadReadable(db, user, idsIn(complaints)),
+    loadHeldWork(db, user, idsIn(heldWork)),
   ]);
   return loaded.flat();
 }
 
 /**
- * What a device must store and drop. The complaints that its commands named always come back, so
+ * What a device must store and drop. The documents that its commands touched always come back, so
  * that their results are on the device before those commands leave its outbox.
  */
 export async function changesForDevice(
   services: Services,
   user: Person,
   request: SyncRequest,
-  touchedIds: string[],
+  touchedKeys: string[],
 ): Promise<Omit<Comparison, 'wanted'> & { documents: RawDocument[] }> {
   const { wanted, removed, ...comparison } = await compare(services, user, request);
-  const keys = [...new Set([...touchedIds.map(complaintKey), ...wanted])];
+  const keys = [...new Set([...touchedKeys, ...wanted])];
   const documents = await loadDocuments(services.db, user, keys);
 
   const loadedKeys = documents.map(({ key }) => key);

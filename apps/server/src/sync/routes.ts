@@ -1,11 +1,18 @@
+import { heldWorkKey } from '@fsc/domain/held-work/document';
 import { id } from '@fsc/domain/input/fields';
 import { parse } from '@fsc/domain/input/validate';
-import { syncLimits, type SyncReply, type SyncRequest } from '@fsc/domain/sync/protocol';
+import {
+  complaintKey,
+  syncLimits,
+  type Outcome,
+  type SyncReply,
+  type SyncRequest,
+} from '@fsc/domain/sync/protocol';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import sql from 'sql-template-tag';
 import { commandKey } from '../commands/key';
-import { toOrder } from '../commands/order';
+import { toOrder, type Order } from '../commands/order';
 import { runOrders } from '../commands/runner';
 import type { Services } from '../services';
 import { changesForDevice } from './compare';
@@ -35,17 +42,26 @@ async function noteContact({ db }: Services, userId: string, now: string): Promi
       and coalesce(last_contact_at, '-infinity') < ${now}::timestamptz - interval '1 minute'`);
 }
 
+function touchedKeys(orders: Order[], outcomes: Outcome[]): string[] {
+  const complaintIds = orders.flatMap(({ complaintId }) => complaintId ?? []);
+  const heldIds = outcomes.flatMap((answer) =>
+    answer.outcome === 'held' ? answer.heldWorkId : [],
+  );
+  return [...complaintIds.map(complaintKey), ...heldIds.map(heldWorkKey)];
+}
+
 export function syncRoutes(app: FastifyInstance, services: Services): void {
   app.post('/api/sync', async ({ body, user }, reply) => {
     const request = parse(syncRequest, body);
     const receivedAt = services.clock.now();
 
-    const orders = (request.commands ?? []).map((envelope) => toOrder(envelope, receivedAt));
+    const orders = (request.commands ?? []).map((envelope) =>
+      toOrder({ ...envelope, isQueued: true }, receivedAt),
+    );
     const outcomes = await runOrders(services, user, orders);
 
-    const touchedIds = orders.flatMap(({ complaintId }) => complaintId ?? []);
     const [{ documents, ...changes }] = await Promise.all([
-      changesForDevice(services, user, request, touchedIds),
+      changesForDevice(services, user, request, touchedKeys(orders, outcomes)),
       noteContact(services, user.id, receivedAt),
     ]);
 

@@ -1,5 +1,6 @@
 import type { SignedInUser } from '@fsc/domain/accounts/user';
 import type { ComplaintDocument } from '@fsc/domain/complaints/document';
+import type { HeldWorkDocument } from '@fsc/domain/held-work/document';
 import type { Notification } from '@fsc/domain/notifications/notification';
 import type { Organisation } from '@fsc/domain/organisation';
 import { isEqual, sortBy } from 'es-toolkit';
@@ -18,6 +19,8 @@ export interface State {
   organisation: Atom<Organisation>;
   catalogues: CatalogueAtoms;
   inbox: Atom<Notification[]>;
+  /** The user's own, and for a supervisor that of their complaints, in the order it was made. */
+  heldWork: Atom<HeldWorkDocument[]>;
   /** The outbox, in the order that it was made. */
   unsent: Atom<OutboxEntry[]>;
   view: Atom<View>;
@@ -35,6 +38,7 @@ export function createState(
 ): State {
   const inboxes = bodiesOf<Notification[]>(documents, 'inbox');
   const complaints = bodiesOf<ComplaintDocument>(documents, 'complaints');
+  const heldWork = bodiesOf<HeldWorkDocument>(documents, 'heldWork');
   const confirmed = atom((get) => new Map(get(complaints).map((each) => [each.id, each])));
 
   const state: State = {
@@ -42,6 +46,7 @@ export function createState(
     organisation: selectAtom(profile, ({ organisation }) => organisation, isEqual),
     catalogues: createCatalogueAtoms(documents),
     inbox: atom((get) => get(inboxes).flat()),
+    heldWork: atom((get) => sortBy(get(heldWork), ['position'])),
     unsent: atom((get) => sortBy([...get(outbox.entries).values()], ['position'])),
     view: atom((get) => replay(sceneOf(get, state, get(confirmed)), get(state.unsent))),
   };

@@ -35,6 +35,7 @@ export function sortPending(outbox: OutboxEntry[]): Record<'ready' | 'waiting', 
 export function afterOutcome(entry: OutboxEntry, answer: Outcome): OutboxEntry | undefined {
   switch (answer.outcome) {
     case 'applied':
+    case 'held':
       return undefined;
     case 'waiting':
       return entry;

@@ -3,6 +3,7 @@ import type { Catalogues } from '../catalogues/records';
 import type { Complaint } from '../complaints/complaint';
 import type { Customer } from '../customers/customer';
 import type { Evidence } from '../evidence/evidence';
+import type { HeldWork } from '../held-work/held-work';
 import type { PartRequest } from '../parts/part-request';
 import type { Replacement } from '../replacements/replacement';
 import type { SignOff } from '../sign-off/sign-off';
@@ -44,6 +45,7 @@ export interface Rows extends ChildRows, Omit<Catalogues, 'people'> {
   customers: Customer;
   units: ProductUnit;
   complaints: Complaint;
+  heldWork: HeldWork;
 }
 
 export type Table = keyof Rows;

@@ -20,6 +20,8 @@ export const typesSentToActor: NotificationType[] = ['assignment', 'visit-pendin
 /** A rule's request to tell people about a step's complaint. The server finds the recipients. */
 export interface Notice {
   type: NotificationType;
+  /** For a step outside the complaint's audit chain. */
+  complaintId?: string;
   userId?: string | null;
   /** A region id. Where it has no active supervisor, the admins are told. */
   supervisorsOf?: string;

@@ -1,6 +1,7 @@
 import type { SignedInUser } from '../accounts/user';
 import type { CatalogueName, Catalogues } from '../catalogues/records';
 import type { ComplaintDocument } from '../complaints/document';
+import type { HeldWorkDocument } from '../held-work/document';
 import type { Notification, NotificationPayload } from '../notifications/notification';
 import type { Organisation } from '../organisation';
 import type { Refusal } from '../refusals';
@@ -24,6 +25,8 @@ export interface Envelope {
 
 export type Outcome =
   | { outcome: 'applied'; complaintId?: string; ticketNo?: string | null }
+  /** Its author can no longer work on the complaint, so it awaits a supervisor. */
+  | { outcome: 'held'; heldWorkId: string }
   | { outcome: 'refused'; refusal: Refusal }
   /** A bug on the server. Nothing was saved, so the same key can be tried again. */
   | { outcome: 'failed'; refusal: Refusal }
@@ -33,11 +36,12 @@ export type Outcome =
 /** A random number, compared only for equality, so that a restored backup still converges. */
 export type Version = number;
 
-export type DocumentBody = ComplaintDocument | Notification[] | Catalogues[CatalogueName][];
+export type DocumentBody =
+  ComplaintDocument | HeldWorkDocument | Notification[] | Catalogues[CatalogueName][];
 
-/** The unit of sync: a complaint, the inbox or one page of a catalogue. */
+/** The unit of sync: a complaint, a piece of held work, the inbox or one page of a catalogue. */
 export interface SyncDocument<Body = DocumentBody> {
-  /** `complaints/{id}`, `inbox/` or `{catalogue}/{page}`. */
+  /** `complaints/{id}`, `heldWork/{id}`, `inbox/` or `{catalogue}/{page}`. */
   key: string;
   version: Version;
   body: Body;

@@ -4,6 +4,7 @@ import { useAtomValue } from 'jotai';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
+import { OwnHeldWork } from '../held-work/own-held-work';
 import { Button } from '../kit/button';
 import { Group, Row } from '../kit/group';
 import { EmptyState } from '../kit/states';
@@ -59,6 +60,7 @@ export function SyncScreen(): ReactNode {
           )}
         </Group>
       )}
+      <OwnHeldWork />
     </Screen>
   );
 }
