@@ -7,7 +7,7 @@ import { openFrontDoor } from './front-door';
 import { startMetro } from './metro';
 import { accounts, SAMPLE_PASSWORD } from './sample/accounts';
 import { prepareSample } from './sample/prepare';
-import { sampleEnvironment } from './settings';
+import { noteSampleSettings, sampleEnvironment } from './settings';
 
 function welcome(address: string): string {
   const rows = Object.entries(accounts).map(([username, { name, role, region }]) => {
@@ -24,6 +24,7 @@ function welcome(address: string): string {
 await runEntryPoint(async () => {
   const settings = readSettings(sampleEnvironment());
   await prepareSample(settings);
+  await noteSampleSettings();
 
   const services = await openServices(settings, { log: createLog('warn') });
   const app = await createServer(services);

@@ -4,6 +4,7 @@ import { saying } from '@fsc/domain/input/fields';
 import { validate } from '@fsc/domain/input/validate';
 import type { Organisation } from '@fsc/domain/organisation';
 import Joi from 'joi';
+import { connectionConfig } from './database/connection';
 import { SetupError } from './setup-error';
 
 export interface Settings {
@@ -32,11 +33,16 @@ interface Variables {
 
 const variable = Joi.string().trim().empty('');
 
+const databaseUrl = saying(
+  'Set DATABASE_URL to an address such as postgres://user:password@localhost/field_service.',
+  variable
+    .pattern(/^postgres(ql)?:\/\//)
+    .custom(acceptedBy(connectionConfig))
+    .required(),
+);
+
 const variables = Joi.object<Variables>({
-  DATABASE_URL: saying(
-    'Set DATABASE_URL to an address such as postgres://user:password@localhost/field_service.',
-    variable.pattern(/^postgres(ql)?:\/\//).required(),
-  ),
+  DATABASE_URL: databaseUrl,
   HOST: variable.default('127.0.0.1'),
   PORT: saying('Set PORT to a number up to 65535.', Joi.number().port().empty('').default(3000)),
   TRUST_PROXY: saying(
@@ -51,7 +57,9 @@ const variables = Joi.object<Variables>({
   ORG_NAME: variable.default('Field Service'),
   ORG_TIME_ZONE: saying(
     'Set ORG_TIME_ZONE to a time zone name such as Asia/Kolkata.',
-    variable.custom(requireKnownZone).required(),
+    variable
+      .custom(acceptedBy((timeZone) => new Intl.DateTimeFormat('en', { timeZone })))
+      .required(),
   ),
   ORG_COUNTRY: saying(
     'Set ORG_COUNTRY to a two-letter country code such as IN.',
@@ -59,17 +67,29 @@ const variables = Joi.object<Variables>({
   ),
   MAP_TILE_URL: saying(
     'Set MAP_TILE_URL to an http or https tile address, or leave it unset.',
-    variable.pattern(/^https?:\/\//).default(null),
+    variable
+      .pattern(/^https?:\/\//)
+      .custom(acceptedBy((address) => new URL(address)))
+      .default(null),
   ),
-}).unknown();
+});
 
 function splitAddresses(list: string): string[] {
   return Joi.attempt(list.split(/\s*,\s*/), Joi.array().items(Joi.string().ip()));
 }
 
-function requireKnownZone(timeZone: string): string {
-  new Intl.DateTimeFormat('en', { timeZone }).format();
-  return timeZone;
+/** Lets a value through if the code that will use it does not throw. */
+function acceptedBy(consume: (value: string) => unknown): Joi.CustomValidator<string> {
+  return (value) => {
+    consume(value);
+    return value;
+  };
+}
+
+function read<Values>(schema: Joi.ObjectSchema<Values>, source: NodeJS.ProcessEnv): Values {
+  const { value, refusal } = validate(schema.unknown(), { ...source });
+  if (refusal) throw new SetupError(Object.values(refusal.fields ?? {}).join('\n'));
+  return value;
 }
 
 /** The process's variables, over those in a `.env` file in the working folder. */
@@ -78,9 +98,13 @@ export function environment(): NodeJS.ProcessEnv {
   return process.env;
 }
 
+export function readDatabaseUrl(source: NodeJS.ProcessEnv): string {
+  return read(Joi.object<Pick<Variables, 'DATABASE_URL'>>({ DATABASE_URL: databaseUrl }), source)
+    .DATABASE_URL;
+}
+
 export function readSettings(source: NodeJS.ProcessEnv): Settings {
-  const { value, refusal } = validate(variables, { ...source });
-  if (refusal) throw new SetupError(Object.values(refusal.fields ?? {}).join('\n'));
+  const value = read(variables, source);
   return {
     databaseUrl: value.DATABASE_URL,
     host: value.HOST,

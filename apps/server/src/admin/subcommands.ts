@@ -1,1 +1,2 @@
+export { createAdminSubcommand } from './create-admin';
 export { migrateSubcommand } from './migrate';
