@@ -7,3 +7,4 @@ export { liveRoutes } from './live/routes';
 export { signatureRoutes } from './sign-off/routes';
 export { siteRoutes } from './sites/routes';
 export { syncRoutes } from './sync/routes';
+export { userRoutes } from './users/routes';

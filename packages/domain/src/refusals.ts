@@ -24,6 +24,7 @@ const catalogue = {
   'not-permitted': [403, 'Not permitted'],
   'username-in-use': [409, 'Username already in use'],
   'region-required': [400, 'Technicians and supervisors need a region'],
+  'own-password': [409, 'Change your own password under More'],
   'last-admin': [409, 'The last active admin cannot be demoted or deactivated'],
 
   'unknown-command': [404, 'There is no command with this name'],
@@ -31,6 +32,7 @@ const catalogue = {
   'id-in-use': [409, 'Another record already has this id'],
   'name-in-use': [409, 'Name already in use'],
   'code-in-use': [409, 'Code already in use'],
+  'limits-crossed': [400, 'Highest value cannot be below the lowest'],
   'unknown-region': [400, 'Choose a region from the list'],
   'unknown-model': [400, 'Choose a model from the catalogue'],
   'unknown-part': [400, 'Choose a part from the catalogue'],

@@ -56,6 +56,7 @@ const finders: { [Name in keyof LookUps]: Finder<LookUps[Name]> } = {
   model: byId('models'),
   part: byId('parts'),
   resolutionPhrase: byId('resolutionPhrases'),
+  testPreset: byId('testPresets'),
   slaRule: finding((priority) => sql`${selectFrom('slaRules')} where r.priority = ${priority}`),
   ticketNo: finding(() => sql`select 'SC-' || nextval('ticket_numbers') as value`),
   hasInk: (_tx, png) => hasInk(png),

@@ -12,6 +12,7 @@ const duplicates: Record<string, Refusal> = {
   users_external_id_key: refuse('username-in-use', 'externalId'),
   regions_name_key: refuse('name-in-use', 'name'),
   models_name_key: refuse('name-in-use', 'name'),
+  test_presets_name_key: refuse('name-in-use', 'name'),
   parts_code_key: refuse('code-in-use', 'code'),
   units_serial_no_key: refuse('serial-in-use'),
   part_requests_serial_key: refuse('serial-in-use'),

@@ -14,6 +14,15 @@ export const columns: { [Name in Table]: Record<keyof Rows[Name], Kind> } = {
   parts: { id: plain, code: plain, name: plain, archived: plain },
   slaRules: { id: plain, priority: plain, resolveHours: plain },
   resolutionPhrases: { id: plain, text: plain, archived: plain },
+  testPresets: {
+    id: plain,
+    name: plain,
+    unit: plain,
+    min: plain,
+    max: plain,
+    tolerancePercent: plain,
+    archived: plain,
+  },
   users: { id: plain, externalId: plain, name: plain, role: plain, regionId: plain, active: plain },
   customers: {
     id: plain,
@@ -90,6 +99,7 @@ export const columns: { [Name in Table]: Record<keyof Rows[Name], Kind> } = {
     testName: plain,
     value: plain,
     unit: plain,
+    testLimit: plain,
     pass: plain,
     reopenCount: plain,
     createdAt: time,

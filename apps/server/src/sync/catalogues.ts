@@ -19,6 +19,7 @@ const pageRows: Record<CatalogueName, Sql> = {
   parts: pagedById('parts'),
   slaRules: pagedById('slaRules'),
   resolutionPhrases: pagedById('resolutionPhrases'),
+  testPresets: pagedById('testPresets'),
   people: sql`
     select ${fieldsOf('users', 'r', ['id', 'name', 'role', 'regionId', 'active'])} from users r
     where r.region_id = page.name::uuid`,

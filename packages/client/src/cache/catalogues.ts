@@ -19,6 +19,7 @@ export function createCatalogueAtoms(documents: Documents): CatalogueAtoms {
     parts: catalogue('parts'),
     slaRules: catalogue('slaRules'),
     resolutionPhrases: catalogue('resolutionPhrases'),
+    testPresets: catalogue('testPresets'),
     people: catalogue('people'),
   };
 }

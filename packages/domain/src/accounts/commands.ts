@@ -22,8 +22,10 @@ export const createUser = command<NewUser>({
     name: profileFields.name.required(),
     externalId: username.required(),
   }),
+  needs: (input) => ({ user: input.id }),
   allow: ({ actor }) => isAdmin(actor),
-  decide(_context, { role = null, regionId = null, ...profile }) {
+  decide(context, { role = null, regionId = null, ...profile }) {
+    if (context.user) return [];
     const user: User = { ...profile, role, regionId, active: true };
     if (lacksRegion(user)) return refuse('region-required', 'regionId');
     return [{ action: 'createUser', changes: [insert('users', user)] }];

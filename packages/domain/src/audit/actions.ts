@@ -35,10 +35,13 @@ export const actionLabels = {
   createUser: 'User created',
   editUser: 'User edited',
   changePassword: 'Password changed',
+  resetPassword: 'Password reset',
+  signOutEverywhere: 'Signed out everywhere',
   saveRegion: 'Region saved',
   saveModel: 'Product model saved',
   savePart: 'Part saved',
   saveResolutionPhrase: 'Resolution phrase saved',
+  saveTestPreset: 'Test preset saved',
   saveSlaRule: 'SLA rule saved',
 } as const;
 

@@ -5,7 +5,8 @@ import { command, type Context } from '../commands/command';
 import { priority } from '../complaints/fields';
 import { id, optional, text, wholeNumber } from '../input/fields';
 import { refuse } from '../refusals';
-import type { Part, ProductModel, Region, ResolutionPhrase, SlaRule } from './records';
+import { limitFields } from '../work-logs/limit';
+import type { Part, ProductModel, Region, ResolutionPhrase, SlaRule, TestPreset } from './records';
 
 /** Rows are archived, never deleted: complaints and queued work may still name them. */
 const archived = Joi.boolean().default(false);
@@ -58,6 +59,23 @@ export const saveResolutionPhrase = command<ResolutionPhrase>({
       changes: [save('resolutionPhrases', resolutionPhrase, input)],
     },
   ],
+});
+
+export const saveTestPreset = command<TestPreset>({
+  input: Joi.object({
+    id: id().required(),
+    name: text('Name', 100).required(),
+    unit: optional(text('Unit', 20)).default(null),
+    ...limitFields,
+    archived,
+  }),
+  needs: (input) => ({ testPreset: input.id }),
+  allow: adminsOnly,
+  decide({ testPreset }, input) {
+    const { min, max } = input;
+    if (min !== null && max !== null && max < min) return refuse('limits-crossed', 'max');
+    return [{ action: 'saveTestPreset', changes: [save('testPresets', testPreset, input)] }];
+  },
 });
 
 export const saveSlaRule = command<Omit<SlaRule, 'id'>>({

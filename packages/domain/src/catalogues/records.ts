@@ -1,5 +1,6 @@
 import type { Person } from '../accounts/user';
 import type { Priority } from '../complaints/complaint';
+import type { TestLimit } from '../work-logs/limit';
 
 export interface Region {
   id: string;
@@ -33,6 +34,13 @@ export interface ResolutionPhrase {
   archived: boolean;
 }
 
+export interface TestPreset extends Omit<TestLimit, 'expected'> {
+  id: string;
+  name: string;
+  unit: string | null;
+  archived: boolean;
+}
+
 /** The reference lists that every device keeps for working offline. */
 export interface Catalogues {
   regions: Region;
@@ -40,6 +48,7 @@ export interface Catalogues {
   parts: Part;
   slaRules: SlaRule;
   resolutionPhrases: ResolutionPhrase;
+  testPresets: TestPreset;
   people: Person;
 }
 

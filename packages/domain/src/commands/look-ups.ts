@@ -1,5 +1,12 @@
 import type { Person } from '../accounts/user';
-import type { Part, ProductModel, Region, ResolutionPhrase, SlaRule } from '../catalogues/records';
+import type {
+  Part,
+  ProductModel,
+  Region,
+  ResolutionPhrase,
+  SlaRule,
+  TestPreset,
+} from '../catalogues/records';
 import type { ComplaintFile } from '../complaints/document';
 import type { Customer } from '../customers/customer';
 import type { PartRequest } from '../parts/part-request';
@@ -22,6 +29,7 @@ export interface LookUps {
   model: ProductModel;
   part: Part;
   resolutionPhrase: ResolutionPhrase;
+  testPreset: TestPreset;
   /** By priority. */
   slaRule: SlaRule;
   /** A new ticket number for the complaint with this id. Only the server has one. */

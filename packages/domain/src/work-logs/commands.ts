@@ -3,8 +3,9 @@ import { mayWorkOn } from '../access/permissions';
 import { insert } from '../changes/change';
 import { complaintCommand, type RecordRef } from '../commands/command';
 import { recordRef } from '../complaints/fields';
-import { decimal, oneOf, optional, saying, text } from '../input/fields';
+import { oneOf, optional, saying, text } from '../input/fields';
 import { reopenCountSeen, roundOf } from '../status/reopen-count';
+import { measuredValue, testLimit } from './limit';
 import {
   noTestResult,
   workLogLabels,
@@ -33,8 +34,9 @@ export const addWorkLog = complaintCommand<NewWorkLog>({
     type: oneOf('Type must be note, diagnosis, test or resolution', workLogTypes).required(),
     text: onTests(optional(details), details.required()),
     testName: onTests(text('Test name', 100).required()),
-    value: onTests(optional(decimal('Measured value must be a number'))),
+    value: onTests(measuredValue),
     unit: onTests(optional(text('Unit', 20))),
+    testLimit: onTests(testLimit),
     pass: onTests(saying('Choose pass or fail', Joi.boolean().required())),
     reopenCount: reopenCountSeen,
   }),

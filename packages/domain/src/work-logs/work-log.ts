@@ -1,4 +1,5 @@
 import type { Instant } from '../time/calendar';
+import { limitInWords, quantity, type TestLimit } from './limit';
 
 export const workLogTypes = ['note', 'diagnosis', 'test', 'resolution'] as const;
 export type WorkLogType = (typeof workLogTypes)[number];
@@ -14,10 +15,18 @@ export interface TestResult {
   testName: string | null;
   value: number | null;
   unit: string | null;
+  /** The limit as it stood then. The technician's `pass` may overrule it. */
+  testLimit: TestLimit | null;
   pass: boolean | null;
 }
 
-export const noTestResult: TestResult = { testName: null, value: null, unit: null, pass: null };
+export const noTestResult: TestResult = {
+  testName: null,
+  value: null,
+  unit: null,
+  testLimit: null,
+  pass: null,
+};
 
 export interface WorkLog extends TestResult {
   id: string;
@@ -41,8 +50,9 @@ export function currentResolution(complaint: {
   );
 }
 
-/** "String Voc: 412 V", or the name alone where nothing was measured. */
-export function readingOf({ testName, value, unit }: TestResult): string {
+/** "String Voc: 412 V, expected within 5% of 400 V", or the name alone if nothing was measured. */
+export function readingOf({ testName, value, unit, testLimit }: TestResult): string {
   if (value === null) return testName ?? '';
-  return `${testName}: ${value} ${unit ?? ''}`.trim();
+  const reading = `${testName}: ${quantity(value, unit)}`;
+  return testLimit ? `${reading}, expected ${limitInWords(testLimit, unit)}` : reading;
 }

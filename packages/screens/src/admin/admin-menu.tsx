@@ -1,13 +1,31 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Fact, Group } from '../kit/group';
-import { useOrganisation } from '../session/state';
+import { Group, Row } from '../kit/group';
+import type { Section } from './admin-list';
+import { listSections, ruleSections } from './catalogues';
+import { usersSection } from './users-screen';
+
+function Sections({ title, sections }: { title: string; sections: Section[] }): ReactNode {
+  return (
+    <Group title={title}>
+      {sections.map((section) => (
+        <Row
+          key={section.path}
+          title={section.title}
+          detail={section.purpose}
+          icon={section.icon}
+          onPress={() => router.push(`/admin/${section.path}`)}
+        />
+      ))}
+    </Group>
+  );
+}
 
 export function AdminMenu(): ReactNode {
-  const { name, timeZone } = useOrganisation();
   return (
-    <Group title="Organisation">
-      <Fact label="Name" value={name} />
-      <Fact label="Time zone" value={timeZone} />
-    </Group>
+    <>
+      <Sections title="Organisation" sections={[usersSection, ...ruleSections]} />
+      <Sections title="Catalogues" sections={listSections} />
+    </>
   );
 }

@@ -5,6 +5,7 @@ import { Choice, type Option } from '../kit/choice';
 import { Cell, Group } from '../kit/group';
 import { Input, useFieldFrame, type InputProps } from '../kit/input';
 import { Labelled } from '../kit/labelled';
+import { Column, Inline } from '../kit/layout';
 import { Picker } from '../kit/picker';
 import { size, space, type, useColours } from '../kit/theme';
 import { formatDay } from '../time/format';
@@ -25,18 +26,26 @@ export function Fields({ title, children }: { title?: string; children: ReactNod
   );
 }
 
-export function TextField({ name, label, hint, ...input }: FieldProps & InputProps): ReactNode {
+/** `beside` is a button that works on the text, such as Scan. */
+type TextProps = FieldProps & InputProps & { beside?: ReactNode };
+
+export function TextField({ name, label, hint, beside, ...input }: TextProps): ReactNode {
   const { value = '', error, onChange, ref } = useField<string | number>(name);
   return (
     <Labelled label={label} hint={hint} error={error}>
-      <Input
-        {...input}
-        ref={ref}
-        label={label}
-        value={String(value)}
-        isInvalid={Boolean(error)}
-        onChangeText={onChange}
-      />
+      <Inline>
+        <Column grow>
+          <Input
+            {...input}
+            ref={ref}
+            label={label}
+            value={String(value)}
+            isInvalid={Boolean(error)}
+            onChangeText={onChange}
+          />
+        </Column>
+        {beside}
+      </Inline>
     </Labelled>
   );
 }

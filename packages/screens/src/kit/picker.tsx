@@ -1,8 +1,7 @@
-import { fold } from '@fsc/domain/search/fold';
 import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Option } from './choice';
 import { Row } from './group';
@@ -12,6 +11,7 @@ import { Sheet } from './sheet';
 import { Tap } from './tap';
 import { Text } from './text';
 import { space } from './theme';
+import { useMatches } from './use-matches';
 
 interface Props {
   label: string;
@@ -19,20 +19,6 @@ interface Props {
   value: string | null | undefined;
   onChange: (value: string) => void;
   isInvalid?: boolean;
-}
-
-/** Folding thousands of options is left until the first letter is typed, and done once. */
-function useMatches(options: Props['options'], query: string): Props['options'] {
-  const isSearching = fold(query) !== '';
-  const texts = useMemo(
-    () => (isSearching ? options.map(({ label, detail }) => fold(label + (detail ?? ''))) : []),
-    [options, isSearching],
-  );
-  return useMemo(() => {
-    if (!isSearching) return options;
-    const words = query.split(/\s+/).map(fold);
-    return options.filter((_option, index) => words.every((word) => texts[index]?.includes(word)));
-  }, [options, texts, query, isSearching]);
 }
 
 function OptionList({ options, value, onChange }: Props): ReactNode {

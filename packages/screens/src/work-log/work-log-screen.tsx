@@ -8,15 +8,21 @@ import { FormScreen } from '../forms/form-screen';
 import { useCommandForm } from '../forms/use-command-form';
 import { useNewId } from '../forms/use-new-id';
 import { optionsFrom } from '../kit/choice';
-import { TestFields } from './test-fields';
+import { proposalFor } from './proposal';
+import { TestFields, testValuesFrom } from './test-fields';
 
 export function WorkLogScreen(): ReactNode {
   const complaint = useComplaint();
   const id = useNewId();
   const { type = 'note' } = useLocalSearchParams<{ type?: string }>();
   const form = useCommandForm('addWorkLog', {
-    defaults: { type, text: '', reopenCount: complaint.reopenCount },
-    toInput: (values) => ({ ...values, id, complaintId: complaint.id }),
+    defaults: { ...testValuesFrom(), type, text: '', reopenCount: complaint.reopenCount },
+    toInput: ({ presetId: _onlyOnTheForm, ...values }) => ({
+      ...values,
+      pass: values.pass ?? proposalFor(values).pass,
+      id,
+      complaintId: complaint.id,
+    }),
   });
   const isTest = useWatch({ control: form.control, name: 'type' }) === 'test';
 

@@ -1,0 +1,59 @@
+import type { CatalogueName, Catalogues } from '@fsc/domain/catalogues/records';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { toast } from 'sonner-native';
+import { ChoiceField, Fields } from '../forms/fields';
+import { FormScreen } from '../forms/form-screen';
+import { useForm } from '../forms/use-form';
+import { useNewId } from '../forms/use-new-id';
+import { useSession } from '../session/context';
+import { useCatalogue } from '../session/state';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { ConnectionNotice } from './connection-notice';
+import type { CatalogueProps } from './for-catalogue';
+
+const states = [
+  { value: false, label: 'In use' },
+  { value: true, label: 'Archived' },
+];
+
+function Editor({ section, row }: CatalogueProps & { row?: Catalogues[CatalogueName] }): ReactNode {
+  const { send } = useSession();
+  const id = useNewId();
+  const form = useForm({
+    defaults: row ?? { id },
+    send: (values) => send(section.command, section.toInput?.(values) ?? values),
+    onSaved() {
+      toast.success('Saved');
+      router.dismissTo(`/admin/${section.path}`);
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={row ? section.describe(row).label : (section.addLabel ?? section.title)}
+      subtitle={section.title}
+      header={<ConnectionNotice />}
+    >
+      <Fields>
+        {section.fields}
+        {row && 'archived' in row && (
+          <ChoiceField
+            name="archived"
+            label="Status"
+            hint="Once archived it cannot be picked. Records that name it keep it."
+            options={states}
+          />
+        )}
+      </Fields>
+    </FormScreen>
+  );
+}
+
+export function CatalogueRowScreen({ section }: CatalogueProps): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const row = useCatalogue(section.catalogue).get(id);
+  const isNew = id === 'new' && section.addLabel !== undefined;
+  return row || isNew ? <Editor key={id} section={section} row={row} /> : <NotFoundScreen />;
+}

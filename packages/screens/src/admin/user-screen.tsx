@@ -1,0 +1,67 @@
+import type { Account } from '@fsc/domain/accounts/account';
+import { pickBy } from 'es-toolkit';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { toast } from 'sonner-native';
+import { ChoiceField, Fields, TextField } from '../forms/fields';
+import { FormScreen } from '../forms/form-screen';
+import { useForm, type Values } from '../forms/use-form';
+import { useSession } from '../session/context';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { Screen } from '../shell/screen';
+import { AccountActions } from './account-actions';
+import { AccountsNotLoaded, useAccounts } from './accounts';
+import { ConnectionNotice } from './connection-notice';
+import { RoleFields } from './role-fields';
+
+const states = [
+  { value: true, label: 'Active' },
+  { value: false, label: 'Deactivated' },
+];
+
+function Editor({ account, reread }: { account: Account; reread: () => void }): ReactNode {
+  const { id, name, role, regionId, active } = account;
+  const { send } = useSession();
+  const [opening] = useState<Values>({ name, role: role ?? '', regionId, active });
+  const form = useForm({
+    defaults: opening,
+    // Only what changed is sent, so a rename does not undo another admin's deactivation.
+    send: (values) =>
+      send('editUser', { ...pickBy(values, (value, field) => value !== opening[field]), id }),
+    onSaved() {
+      reread();
+      toast.success('Saved');
+      router.dismissTo('/admin/users');
+    },
+  });
+
+  return (
+    <FormScreen form={form} title={name} subtitle="Users" header={<ConnectionNotice />}>
+      <Fields>
+        <TextField name="name" label="Name" autoCapitalize="words" autoComplete="off" />
+        <RoleFields />
+        <ChoiceField
+          name="active"
+          label="Status"
+          hint="A deactivated user is signed out at once. Their records stay."
+          options={states}
+        />
+      </Fields>
+      <AccountActions account={account} />
+    </FormScreen>
+  );
+}
+
+export function UserScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const read = useAccounts();
+  const account = read.data?.items.find((each) => each.id === id);
+
+  if (account) return <Editor key={id} account={account} reread={read.retry} />;
+  if (read.data) return <NotFoundScreen />;
+  return (
+    <Screen title="User">
+      <AccountsNotLoaded read={read} />
+    </Screen>
+  );
+}

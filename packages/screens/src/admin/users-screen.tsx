@@ -1,0 +1,37 @@
+import { roleLabels } from '@fsc/domain/accounts/user';
+import { compact } from 'es-toolkit';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, type ReactNode } from 'react';
+import { useCatalogue } from '../session/state';
+import { AccountsNotLoaded, useAccounts } from './accounts';
+import { AdminList, type Section } from './admin-list';
+import { NO_ROLE } from './role-fields';
+
+export const usersSection: Section = {
+  path: 'users',
+  title: 'Users',
+  icon: Users,
+  purpose: 'Who can sign in, and what they may do',
+  addLabel: 'New user',
+};
+
+export function UsersScreen(): ReactNode {
+  const read = useAccounts();
+  const regions = useCatalogue('regions');
+  const rows = useMemo(
+    () =>
+      (read.data?.items ?? []).map(({ id, name, externalId, role, regionId, active }) => {
+        const region = regions.get(regionId ?? '')?.name;
+        return {
+          value: id,
+          label: name,
+          detail: compact([externalId, role ? roleLabels[role] : NO_ROLE, region]).join(' · '),
+          retired: active ? undefined : 'Deactivated',
+        };
+      }),
+    [read.data, regions],
+  );
+  return (
+    <AdminList section={usersSection} rows={rows} whileEmpty={<AccountsNotLoaded read={read} />} />
+  );
+}
