@@ -139,6 +139,7 @@ export const columns: { [Name in Table]: Record<keyof Rows[Name], Kind> } = {
     evidenceIds: plain,
     underWarranty: plain,
     warrantyEnd: plain,
+    refitted: plain,
     voidReason: plain,
     createdBy: plain,
     createdAt: time,

@@ -54,6 +54,7 @@ export const recordReplacement = complaintCommand<Swap>({
         ...input,
         underWarranty: isUnderWarranty(unit, at, context.timeZone),
         warrantyEnd: unit.warrantyEnd,
+        refitted: unit.formerSerials.includes(input.newSerial),
         voidReason: null,
         createdBy: actor.id,
         createdAt: at,
@@ -80,8 +81,10 @@ export const voidReplacement = complaintCommand<RecordRef & { reason: string }>(
     if (swap?.id !== input.id || swap.newSerial !== unit.serialNo) return refuse('swap-not-latest');
     if (siteBySerial || requestBySerial) return refuse('serial-in-use');
 
-    // The voided serial was never really fitted, so it does not join the unit's former serials.
-    const formerSerials = unit.formerSerials.filter((former) => former !== swap.oldSerial);
+    // The voided serial is a former serial only if the unit really had it before this swap.
+    const formerSerials = unit.formerSerials
+      .filter((former) => former !== swap.oldSerial)
+      .concat(swap.refitted ? [swap.newSerial] : []);
     const stock = complaint.partRequests.findLast(
       ({ status, assignedSerial }) => status === 'installed' && assignedSerial === swap.newSerial,
     );

@@ -9,6 +9,8 @@ export interface Replacement {
   /** Decided once, from `createdAt` and the `warrantyEnd` that the unit had then. */
   underWarranty: boolean;
   warrantyEnd: string;
+  /** The unit has had the new serial before. */
+  refitted: boolean;
   /** Why a supervisor undid the swap. */
   voidReason: string | null;
   createdBy: string;

@@ -27,6 +27,8 @@ from (values
 -- A copy of the limit that a reading was judged by, so editing a preset rewrites no result.
 alter table work_logs add column test_limit jsonb;
 
+alter table replacements add column refitted boolean not null default false;
+
 create function end_sessions() returns trigger language plpgsql as $$
 begin
   delete from sessions where user_id = new.id;
