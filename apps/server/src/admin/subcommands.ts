@@ -1,2 +1,3 @@
+export { buildGazetteerSubcommand } from './build-gazetteer';
 export { createAdminSubcommand } from './create-admin';
 export { migrateSubcommand } from './migrate';

@@ -6,7 +6,7 @@ import { handToRegion } from '../complaints/assignment';
 import { id } from '../input/fields';
 import { refuse } from '../refusals';
 import { pinOf, type Customer } from './customer';
-import { contactFields, regionId } from './fields';
+import { contactFields, regionId, wholePin } from './fields';
 
 interface CustomerEdits extends Partial<Pick<Customer, keyof typeof contactFields>> {
   customerId: string;
@@ -22,10 +22,9 @@ function worksForCustomer({ actor, complaint }: Context): boolean {
 }
 
 export const editCustomer = command<CustomerEdits>({
-  input: Joi.object({ ...contactFields, customerId: id().required(), complaintId: id() }).and(
-    'lat',
-    'lng',
-  ),
+  input: Joi.object({ ...contactFields, customerId: id().required(), complaintId: id() })
+    .and('lat', 'lng')
+    .custom(wholePin),
   complaintIdOf: (input) => input.complaintId ?? null,
   needs: (input, complaint) => ({ site: complaint?.unitId, customer: input.customerId }),
   allow(context) {

@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import { id, latitude, longitude, text } from '../input/fields';
 import { refuse } from '../refusals';
-import type { NewCustomer } from './customer';
+import type { NewCustomer, Pin } from './customer';
 import { phone } from './phone';
 
 export const regionId = id(refuse('unknown-region').detail).required();
@@ -14,8 +14,16 @@ export const contactFields = {
   lng: longitude,
 };
 
+/** Half a pin is a slip of the hand. Saving it would quietly leave the customer with none. */
+export const wholePin: Joi.CustomValidator<Partial<Pin>> = (customer, helpers) =>
+  (typeof customer.lat === 'number') === (typeof customer.lng === 'number')
+    ? customer
+    : helpers.message({ custom: 'Give both latitude and longitude, or neither' });
+
 export const newCustomer = Joi.object<NewCustomer>({
   ...contactFields,
   id: id().required(),
   regionId,
-}).fork(['name', 'phone', 'address'], (field) => field.required());
+})
+  .fork(['name', 'phone', 'address'], (field) => field.required())
+  .custom(wholePin);

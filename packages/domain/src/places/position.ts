@@ -1,3 +1,4 @@
+import haversine from 'haversine-distance';
 import { pinOf, type Pin } from '../customers/customer';
 
 export interface Position {
@@ -8,6 +9,12 @@ export interface Position {
 export function positionOf(pin: Partial<Pin>): Position | null {
   const { lat, lng } = pinOf(pin);
   return lat === null || lng === null ? null : { lat, lng };
+}
+
+/** As the crow flies. Null unless both are on the map. */
+export function metresBetween(one: Pin, other: Pin): number | null {
+  const [from, to] = [positionOf(one), positionOf(other)];
+  return from && to && haversine(from, to);
 }
 
 /** What a maps app is asked to find: the pin or, for a customer who has none, the address. */
