@@ -6,7 +6,7 @@ import { recordRef } from '../complaints/fields';
 import { pinOf } from '../customers/customer';
 import { latitude, longitude, oneOf, optional, reason } from '../input/fields';
 import { refuse } from '../refusals';
-import { evidenceTagLabels, evidenceTags, mediaTypes, type Evidence } from './evidence';
+import { evidenceTags, evidenceTitle, mediaTypes, type Evidence } from './evidence';
 import { brokenLimit } from './limits';
 
 type NewEvidence = RecordRef &
@@ -19,7 +19,7 @@ export const addEvidence = complaintCommand<NewEvidence>({
     ...recordRef,
     tag: oneOf('Tag must be defect, repair, replacement or site', evidenceTags).required(),
     source: oneOf('Source must be camera or gallery', ['camera', 'gallery']).required(),
-    mediaType: oneOf('That file is not a photo or video', Object.keys(mediaTypes)).required(),
+    mediaType: oneOf(refuse('not-media').detail, Object.keys(mediaTypes)).required(),
     sha256: Joi.string().lowercase().hex().length(64).required(),
     sizeBytes: Joi.number().integer().min(1).required(),
     durationSeconds: Joi.number().min(0).allow(null),
@@ -45,7 +45,7 @@ export const addEvidence = complaintCommand<NewEvidence>({
       capturedAt: at,
       receivedAt,
     });
-    const detail = `${evidenceTagLabels[input.tag]} ${kind}`;
+    const detail = evidenceTitle({ tag: input.tag, kind });
     return [{ action: 'addEvidence', detail, changes: [change] }];
   },
 });
@@ -63,7 +63,7 @@ export const deleteEvidence = complaintCommand<RecordRef & { reason?: string | n
     const isCited = complaint.replacements.some(({ evidenceIds }) => evidenceIds.includes(item.id));
     if (isCited) return refuse('evidence-cited');
 
-    const what = `${evidenceTagLabels[item.tag]} ${item.kind}, SHA-256 ${item.sha256}`;
+    const what = `${evidenceTitle(item)}, SHA-256 ${item.sha256}`;
     const detail = input.reason ? `${what}: ${input.reason}` : what;
     return [{ action: 'deleteEvidence', detail, changes: [remove('evidence', item)] }];
   },

@@ -40,3 +40,8 @@ export interface Evidence extends Pin {
   capturedAt: Instant;
   receivedAt: Instant;
 }
+
+/** "Repair photo". */
+export function evidenceTitle({ tag, kind }: Pick<Evidence, 'tag' | 'kind'>): string {
+  return `${evidenceTagLabels[tag]} ${kind}`;
+}

@@ -19,14 +19,22 @@ interface MediaFacts {
   durationSeconds?: number | null;
 }
 
-/** The limit that one more item would break on a complaint that holds `itemCount`. */
-export function brokenLimit(item: MediaFacts, itemCount: number): Refusal | undefined {
-  const { photoBytes, videoBytes, videoSeconds, itemsPerComplaint } = evidenceLimits;
-  if (itemCount >= itemsPerComplaint) return refuse('too-much-evidence');
+export function brokenFileLimit(item: MediaFacts): Refusal | undefined {
+  const { photoBytes, videoBytes, videoSeconds } = evidenceLimits;
   if (mediaTypes[item.mediaType].kind === 'photo') {
     return item.sizeBytes > photoBytes ? refuse('photo-too-large') : undefined;
   }
   if (item.sizeBytes > videoBytes) return refuse('video-too-large');
   const isTooLong = (item.durationSeconds ?? 0) >= videoSeconds + RECORDER_OVERRUN_SECONDS;
   return isTooLong ? refuse('video-too-long') : undefined;
+}
+
+/** Why a complaint that holds `itemCount` can take no more, if it cannot. */
+export function brokenCountLimit(itemCount: number): Refusal | undefined {
+  return itemCount >= evidenceLimits.itemsPerComplaint ? refuse('too-much-evidence') : undefined;
+}
+
+/** The limit that one more item would break on a complaint that holds `itemCount`. */
+export function brokenLimit(item: MediaFacts, itemCount: number): Refusal | undefined {
+  return brokenCountLimit(itemCount) ?? brokenFileLimit(item);
 }
