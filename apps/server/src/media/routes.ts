@@ -13,12 +13,6 @@ interface MediaRequest {
   Querystring: { token?: string };
 }
 
-/** Whatever is hidden in an uploaded file, no browser will run it as one of our pages. */
-const inert = {
-  'content-security-policy': "default-src 'none'; sandbox",
-  'x-content-type-options': 'nosniff',
-};
-
 async function sendFile(reply: FastifyReply, file: string, type: string): Promise<FastifyReply> {
   const { dir: root, base: name } = path.parse(file);
   const options = { root, cacheControl: false, contentType: false };
@@ -28,7 +22,7 @@ async function sendFile(reply: FastifyReply, file: string, type: string): Promis
   return reply
     .code(statusCode)
     .type(type)
-    .headers({ ...headers, ...inert, 'content-disposition': `attachment; filename="${name}"` })
+    .headers({ ...headers, 'content-disposition': `attachment; filename="${name}"` })
     .send(stream);
 }
 
@@ -49,7 +43,7 @@ export function mediaRoutes(app: FastifyInstance, services: Services): void {
       const { kind, objectKey } = await findReceived(db, user, params.id);
       const picture = kind === 'photo' && (await media.picture(objectKey, size));
       if (!picture) throw new RefusalError('no-preview');
-      return reply.type('image/jpeg').headers(inert).send(picture);
+      return reply.type('image/jpeg').send(picture);
     });
   }
 

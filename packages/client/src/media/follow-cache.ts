@@ -22,7 +22,9 @@ export function followCache(workspace: Workspace, pictures: Pictures): void {
     const { marks } = get(state.view);
     const userId = get(state.user).id;
     return get(complaints)
-      .filter(({ id, assigneeId, closedAt }) => marks.has(id) || (assigneeId === userId && !closedAt))
+      .filter(
+        ({ id, assigneeId, closedAt }) => marks.has(id) || (assigneeId === userId && !closedAt),
+      )
       .flatMap(picturedIn);
   });
 

@@ -19,7 +19,7 @@ export interface Media extends Pick<Queue, 'uploads' | 'progress' | 'videosWaitF
   add: (media: NewMedia) => Saving;
   picture: Pictures['picture'];
   /** Where a player finds the original: on this device, or else behind a short-lived link. */
-  address: (item: Evidence) => Promise<Address>;
+  address: (item: Pick<Evidence, 'id' | 'mediaType'>) => Promise<Address>;
   send: Uploader['runNow'];
   retry: (upload: Upload) => Saving;
   discard: (upload: Upload) => Saving;
@@ -99,7 +99,8 @@ export async function openMedia(
     send: uploader.runNow,
     async retry({ input, at, refusal }) {
       // The server has no such record: the app died before queueing it, or a backup was restored.
-      const unregistered = refusal?.code === 'not-permitted' && (await submit('addEvidence', input, at));
+      const unregistered =
+        refusal?.code === 'not-permitted' && (await submit('addEvidence', input, at));
       if (unregistered) return unregistered;
 
       const afresh = { failures: 0, stalledAt: 0, refusal: undefined };

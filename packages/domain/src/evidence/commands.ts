@@ -1,11 +1,12 @@
 import Joi from 'joi';
-import { mayWorkOn, supervises } from '../access/permissions';
+import { mayWorkOn } from '../access/permissions';
 import { insert, remove } from '../changes/change';
 import { complaintCommand, type RecordRef } from '../commands/command';
 import { recordRef } from '../complaints/fields';
 import { pinOf } from '../customers/customer';
 import { latitude, longitude, oneOf, optional, reason } from '../input/fields';
 import { refuse } from '../refusals';
+import { isCited, mayDelete } from './deleting';
 import { evidenceTags, evidenceTitle, mediaTypes, type Evidence } from './evidence';
 import { brokenLimit } from './limits';
 
@@ -54,14 +55,12 @@ export const deleteEvidence = complaintCommand<RecordRef & { reason?: string | n
   input: Joi.object({ ...recordRef, reason: optional(reason) }),
   allow(actor, complaint, input) {
     const item = complaint.evidence.find(({ id }) => id === input.id);
-    const isOwn = item === undefined || item.uploaderId === actor.id;
-    return supervises(actor, complaint) || (isOwn && mayWorkOn(actor, complaint));
+    return mayDelete(actor, complaint, item);
   },
   decide({ complaint }, input) {
     const item = complaint.evidence.find(({ id }) => id === input.id);
     if (!item) return [];
-    const isCited = complaint.replacements.some(({ evidenceIds }) => evidenceIds.includes(item.id));
-    if (isCited) return refuse('evidence-cited');
+    if (isCited(complaint, item)) return refuse('evidence-cited');
 
     const what = `${evidenceTitle(item)}, SHA-256 ${item.sha256}`;
     const detail = input.reason ? `${what}: ${input.reason}` : what;

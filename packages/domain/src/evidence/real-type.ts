@@ -1,23 +1,25 @@
-import { filetypemime } from 'magic-bytes.js';
+import { filetypename, register } from 'magic-bytes.js';
 import type { MediaType } from './evidence';
 
 /** How much of a file's start `realTypeOf` needs. */
 export const HEAD_BYTES = 256;
 
-/** HEIC and MOV files are kinds of MP4 and match it too, so they come first. */
-const recognised: [signature: string, type: MediaType][] = [
-  ['image/jpeg', 'image/jpeg'],
-  ['image/png', 'image/png'],
-  ['image/webp', 'image/webp'],
-  ['image/heic', 'image/heic'],
-  ['image/heif', 'image/heic'],
-  ['video/quicktime', 'video/quicktime'],
-  ['video/mp4', 'video/mp4'],
-  ['video/webm', 'video/webm'],
-];
+// "ftypheix": the 10-bit HEIC of newer phones, which the library would take for an MP4.
+register('heif', ['0x66', '0x74', '0x79', '0x70', '0x68', '0x65', '0x69', '0x78'], undefined, 4);
+
+const typesByName: Partial<Record<string, MediaType>> = {
+  jpg: 'image/jpeg',
+  png: 'image/png',
+  webp: 'image/webp',
+  heif: 'image/heic',
+  mov: 'video/quicktime',
+  mp4: 'video/mp4',
+  webm: 'video/webm',
+};
 
 /** What a file is by its first bytes. Names and pickers can call a HEIC a JPEG. */
 export function realTypeOf(head: Uint8Array): MediaType | undefined {
-  const matches = filetypemime(head);
-  return recognised.find(([signature]) => matches.includes(signature))?.[1];
+  return filetypename(head)
+    .map((name) => typesByName[name])
+    .find(Boolean);
 }

@@ -1,0 +1,62 @@
+import type { CameraStatus, ViewfinderProps } from '@fsc/screens/device/media';
+import { invariant, noop } from 'es-toolkit';
+import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { fileOf, jpegOf } from './files';
+import { record } from './record';
+
+function openCamera(mode: ViewfinderProps['mode']): Promise<MediaStream> {
+  const video = { facingMode: 'environment', width: { ideal: mode === 'photo' ? 2560 : 1280 } };
+  const open = (audio: boolean): Promise<MediaStream> =>
+    navigator.mediaDevices.getUserMedia({ video, audio });
+  return mode === 'video' ? open(true).catch(() => open(false)) : open(false);
+}
+
+function statusAfter(error: unknown): CameraStatus {
+  return error instanceof Error && error.name === 'NotAllowedError' ? 'denied' : 'unavailable';
+}
+
+export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode {
+  const preview = useRef<HTMLVideoElement>(null);
+
+  useEffect(() => {
+    let isCurrent = true;
+    const opening = openCamera(mode);
+    onStatus('starting');
+    opening.then(
+      (stream) => {
+        if (isCurrent && preview.current) preview.current.srcObject = stream;
+      },
+      (error) => isCurrent && onStatus(statusAfter(error)),
+    );
+    return () => {
+      isCurrent = false;
+      opening.then((stream) => stream.getTracks().forEach((track) => track.stop()), noop);
+    };
+  }, [mode, onStatus]);
+
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      const video = preview.current;
+      invariant(video, 'The camera is closed');
+      return { file: fileOf(await jpegOf(video, video.videoWidth, video.videoHeight)) };
+    },
+    async record(stop) {
+      const stream = preview.current?.srcObject;
+      invariant(stream instanceof MediaStream, 'The camera is closed');
+      return record(stream, stop);
+    },
+  }));
+
+  return (
+    <video
+      ref={preview}
+      aria-label="Camera preview"
+      autoPlay
+      muted
+      playsInline
+      onPlaying={() => onStatus('ready')}
+      onEnded={() => onStatus('unavailable')}
+      style={{ width: '100%', height: '100%' }}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import { evidenceTagLabels, evidenceTitle, type Evidence } from '@fsc/domain/evidence/evidence';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../kit/badge';
+import { Icon } from '../kit/icon';
+import { Column, Inline } from '../kit/layout';
+import { Tap } from '../kit/tap';
+import { Detail, Text } from '../kit/text';
+import { radius, space, useColours } from '../kit/theme';
+import { useTimes } from '../time/use-times';
+import { Thumbnail } from './thumbnail';
+import { UploadState } from './upload-state';
+import { Viewer } from './viewer';
+
+const TILE_WIDTH = 190;
+
+interface TileProps {
+  item: Evidence;
+  /** Left out where the grid is not a choice. */
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+function Tile({ item, isSelected, onPress }: TileProps): ReactNode {
+  const { accent, line, surface } = useColours();
+  const when = useTimes().moment(item.capturedAt);
+  const isChoice = isSelected !== undefined;
+  const isPicked = item.source === 'gallery';
+
+  return (
+    <View
+      style={[styles.tile, { backgroundColor: surface, borderColor: isSelected ? accent : line }]}
+    >
+      <Tap
+        role={isChoice ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        aria-label={`${evidenceTitle(item)}, ${when}${isPicked ? ', from gallery' : ''}`}
+        onPress={onPress}
+        style={styles.face}
+      >
+        <Thumbnail item={item} />
+        {isPicked && (
+          <View style={styles.corner}>
+            <Badge label="From gallery" solid />
+          </View>
+        )}
+        <Inline gap="xs" style={styles.caption}>
+          <Column gap="none" grow>
+            <Text kind="label">{evidenceTagLabels[item.tag]}</Text>
+            <Detail>{when}</Detail>
+          </Column>
+          {isChoice && <Icon glyph={isSelected ? SquareCheck : Square} colour="accent" />}
+        </Inline>
+      </Tap>
+      <View style={styles.state}>
+        <UploadState item={item} />
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  items: Evidence[];
+  selectedIds?: readonly string[];
+  /** With this, a tap selects an item. Without it, a tap opens the viewer. */
+  onToggle?: (id: string) => void;
+}
+
+export function EvidenceGrid({ items, selectedIds = [], onToggle }: Props): ReactNode {
+  const [columns, setColumns] = useState(2);
+  const [viewedId, setViewedId] = useState<string>();
+  const viewed = items.find(({ id }) => id === viewedId);
+
+  return (
+    <View
+      style={styles.grid}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setColumns(Math.max(2, Math.floor(layout.width / TILE_WIDTH)))
+      }
+    >
+      {items.map((item) => (
+        <View key={item.id} style={[styles.cell, { width: `${Math.floor(100 / columns)}%` }]}>
+          <Tile
+            item={item}
+            isSelected={onToggle && selectedIds.includes(item.id)}
+            onPress={() => (onToggle ?? setViewedId)(item.id)}
+          />
+        </View>
+      ))}
+      {viewed && <Viewer items={items} item={viewed} onShow={setViewedId} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { padding: space.xs },
+  tile: { flexGrow: 1, overflow: 'hidden', borderWidth: 1, borderRadius: radius.group },
+  face: { outlineOffset: -3 },
+  corner: { position: 'absolute', top: space.s, left: space.s },
+  caption: { paddingHorizontal: space.s, paddingTop: space.s },
+  state: { padding: space.s },
+});
