@@ -2,6 +2,7 @@ import type { Platform } from '@fsc/client/platform';
 import { singleTab } from '@fsc/client/storage/single-tab';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { files } from './media/files';
 import { network } from './network';
 import { secrets } from './secrets';
 
@@ -10,6 +11,7 @@ export const platform: Platform = {
   fetch: (url, init) => fetch(url, init),
   openSocket: (url) => new WebSocket(url),
   storage: createAsyncStorage('field-service'),
+  files,
   secrets,
   tabs: singleTab(),
   network,

@@ -6,6 +6,7 @@ import { DateInput } from './date-input';
 import { downloads } from './downloads';
 import { links } from './links';
 import { location } from './location';
+import { media } from './media/media';
 import { platform } from './platform';
 import { pickSpreadsheet } from './spreadsheets';
 
@@ -17,5 +18,6 @@ start({
   pickSpreadsheet,
   links,
   location,
+  media,
   DateInput,
 });

@@ -1,5 +1,6 @@
 import type { Platform } from '@fsc/client/platform';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { files } from './media/files';
 import { network } from './network';
 import { createSecrets } from './secrets';
 import { createTabs } from './tabs';
@@ -9,6 +10,7 @@ export const platform: Platform = {
   fetch: (url, init) => fetch(url, init),
   openSocket: (url) => new WebSocket(url),
   storage: createAsyncStorage('field-service'),
+  files,
   secrets: createSecrets(),
   tabs: createTabs(),
   network,

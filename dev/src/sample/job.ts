@@ -1,11 +1,10 @@
 import { hash, randomUUID } from 'node:crypto';
-import { update } from '@fsc/domain/changes/change';
 import type { RecordRef } from '@fsc/domain/commands/command';
 import type { InputOf } from '@fsc/domain/commands/registry';
 import type { Complaint, Status } from '@fsc/domain/complaints/complaint';
 import type { EvidenceTag } from '@fsc/domain/evidence/evidence';
 import { addHours, dayOf } from '@fsc/domain/time/calendar';
-import { inJournal } from '@fsc/server/journal/journal';
+import { receivePiece } from '@fsc/server/media/receive';
 import type { Services } from '@fsc/server/services';
 import type { Username } from './accounts';
 import { act } from './act';
@@ -43,23 +42,10 @@ async function addPhoto(
   tag: EvidenceTag,
 ): Promise<void> {
   const bytes = await drawInverter(tag !== 'defect');
-  const file = { sha256: hash('sha256', bytes), sizeBytes: bytes.length };
-  await act(services, by, 'addEvidence', {
-    ...ref,
-    ...file,
-    tag,
-    source: 'camera',
-    mediaType: 'image/jpeg',
-  });
-
-  await inJournal(services, async (journal) => {
-    const complaint = await journal.open(ref.complaintId);
-    const item = complaint?.evidence.find(({ id }) => id === ref.id);
-    if (!item) return;
-    const changes = [update('evidence', item, { uploadState: 'done' })];
-    const files = [{ key: item.objectKey, bytes }];
-    journal.record([{ action: 'receiveEvidence', complaint, changes, files }], { actorId: null });
-  });
+  const sha256 = hash('sha256', bytes);
+  const file = { ...ref, mediaType: 'image/jpeg', sha256, sizeBytes: bytes.length } as const;
+  await act(services, by, 'addEvidence', { ...file, tag, source: 'camera' });
+  await receivePiece(services, file, { start: 0, end: bytes.length, bytes: [bytes] });
 }
 
 export async function logComplaint(services: Services, name: string, report: Report): Promise<Job> {

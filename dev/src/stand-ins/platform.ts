@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { NetworkState, Platform, Secrets, Storage } from '@fsc/client/platform';
 import { singleTab } from '@fsc/client/storage/single-tab';
 import { WebSocket } from 'ws';
+import { memoryFiles, type StandInFiles } from './files';
 
 export function memoryStorage(values = new Map<string, string>()): Storage {
   return {
@@ -31,6 +32,7 @@ function memorySecrets(): Secrets {
 }
 
 export interface StandInPlatform extends Platform {
+  files: StandInFiles;
   /** Losing the signal fails every call and cuts every socket. */
   setNetwork: (change: Partial<NetworkState>) => void;
 }
@@ -52,6 +54,7 @@ export function standInPlatform(serverUrl: string): StandInPlatform {
       return socket;
     },
     storage: memoryStorage(),
+    files: memoryFiles(),
     secrets: memorySecrets(),
     tabs: singleTab(),
     network: {

@@ -1,3 +1,5 @@
+import type { Files } from './media/files';
+
 /** The part of async-storage that the client uses. `setMany` is atomic. */
 export interface Storage {
   getAllKeys: () => Promise<string[]>;
@@ -56,6 +58,7 @@ export interface Platform {
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   openSocket: (url: string) => Socket;
   storage: Storage;
+  files: Files;
   secrets: Secrets;
   tabs: Tabs;
   network: Network;

@@ -9,6 +9,7 @@ import { createState, type State } from './cache/state';
 import type { Host } from './host';
 import { openApi, refusalOf } from './http/api';
 import { createLiveChannel } from './live/channel';
+import { openMedia, type Media } from './media/media';
 import { createOutbox, type Outbox, type Typed } from './outbox/outbox';
 import { emptyShelf, openShelf, type Shelf } from './storage/shelf';
 import { createSync, type Sync } from './sync/sync';
@@ -22,6 +23,7 @@ export interface Session extends State, Outbox, Pick<Workspace, 'api' | 'events'
   hasCache: Atom<boolean>;
   /** Half-written forms, by form. */
   drafts: Shelf<object>;
+  media: Media;
   sync: Sync['run'];
   watch: Sync['watch'];
   /** Runs a command on the server now, for admin work and for records that are not cached. */
@@ -82,6 +84,8 @@ export async function openSession(host: Host, owner: SessionOwner): Promise<Sess
 
   const sync = createSync(workspace);
   const live = createLiveChannel(workspace, sync);
+  const outbox = createOutbox(workspace, sync.run);
+  const media = await openMedia(workspace, outbox.submit, sync.run);
 
   // A device can be wrong about having no network, so only a failed call means offline.
   const stopWatching = platform.network.watch(() => {
@@ -95,7 +99,7 @@ export async function openSession(host: Host, owner: SessionOwner): Promise<Sess
 
   return {
     ...state,
-    ...createOutbox(workspace, sync.run),
+    ...outbox,
     profile: owner.profile,
     api,
     events: workspace.events,
@@ -103,6 +107,7 @@ export async function openSession(host: Host, owner: SessionOwner): Promise<Sess
     isOnline,
     hasCache: atom((get) => get(documents.entries).size > 0),
     drafts,
+    media,
     sync: sync.run,
     watch: sync.watch,
     send: (name, input) => thenSync(api.post(`/api/commands/${name}`, input)),
@@ -113,6 +118,7 @@ export async function openSession(host: Host, owner: SessionOwner): Promise<Sess
       stopWatching();
       for (const shelf of [documents, workspace.outbox, drafts]) shelf.close();
       if (wipeCache) await emptyShelf(documents);
+      await media.close({ wipeCache });
     },
   };
 }

@@ -14,6 +14,8 @@ export interface SessionEvents {
   notification: (payload: NotificationPayload) => void;
   /** The server refused, dropped or failed a queued command. */
   turnedDown: (entry: OutboxEntry) => void;
+  /** Its author has given up a command that did not go through. */
+  discarded: (entry: OutboxEntry) => void;
   /** Work that had been waiting for a connection has reached the server. */
   caughtUp: (count: number) => void;
 }

@@ -6,6 +6,7 @@ import { lockComplaint } from '../complaints/load';
 import type { Transaction } from '../database/database';
 import { lostRace } from '../database/errors';
 import { eventsFor } from '../live/events';
+import { removeDeletedMedia } from '../media/deleted';
 import { deliverNotifications } from '../notifications/deliver';
 import type { Services } from '../services';
 import { withHistoryRenewed } from './history';
@@ -91,5 +92,6 @@ export async function inJournal<Result>(
 
   services.bus.publish(eventsFor(written.steps, written.openedVersions));
   await deliverNotifications(services, written.notificationIds);
+  await removeDeletedMedia(services, written.steps);
   return result;
 }

@@ -124,7 +124,14 @@ export function createOutbox(workspace: Workspace, sync: () => Promise<void>): O
     },
     retry: (entry) => resend(entry),
     // A pending entry may have reached the server already, so it cannot be taken back.
-    discard: ({ id }) =>
-      save((entries) => (entries.get(id)?.state === 'pending' ? {} : { remove: [id] })),
+    async discard({ id }) {
+      let discarded: OutboxEntry | undefined;
+      const unsaved = await save((entries) => {
+        discarded = entries.get(id)?.state === 'pending' ? undefined : entries.get(id);
+        return discarded ? { remove: [id] } : {};
+      });
+      if (discarded && !unsaved) workspace.events.emit('discarded', discarded);
+      return unsaved;
+    },
   };
 }

@@ -1,6 +1,8 @@
+import Camera from 'lucide-react-native/icons/camera';
 import Info from 'lucide-react-native/icons/info';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Signature from 'lucide-react-native/icons/signature';
+import { EvidenceTab } from '../evidence/evidence-tab';
 import { OverviewTab } from '../overview/overview-tab';
 import { SignOffTab } from '../sign-off/sign-off-tab';
 import { WorkLogTab } from '../work-log/work-log-tab';
@@ -8,5 +10,6 @@ import { WorkLogTab } from '../work-log/work-log-tab';
 export const complaintTabs = [
   { key: 'overview', label: 'Overview', icon: Info, Content: OverviewTab },
   { key: 'work-log', label: 'Work log', icon: NotebookPen, Content: WorkLogTab },
+  { key: 'evidence', label: 'Evidence', icon: Camera, Content: EvidenceTab },
   { key: 'sign-off', label: 'Sign-off', icon: Signature, Content: SignOffTab },
 ] as const;

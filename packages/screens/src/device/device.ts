@@ -5,6 +5,7 @@ import type { DateInputProps } from './date-input';
 import type { Downloads } from './downloads';
 import type { Links } from './links';
 import type { DeviceLocation } from './location';
+import type { DeviceMedia } from './media';
 import type { CaptureView } from './signature';
 import type { PickSpreadsheet } from './spreadsheets';
 
@@ -17,5 +18,6 @@ export interface Device {
   pickSpreadsheet: PickSpreadsheet;
   links: Links;
   location: DeviceLocation;
+  media: DeviceMedia;
   DateInput: ComponentType<DateInputProps>;
 }
