@@ -24,9 +24,13 @@ export interface AuditedStep extends Step {
 
 type ChainHead = Pick<Complaint, 'id' | 'auditCount' | 'auditHash'>;
 
-/** SHA-256 of the event's other fields as canonical JSON (RFC 8785), which anyone can recompute. */
+/** The event's other fields as canonical JSON (RFC 8785), so that anyone can recompute its hash. */
+export function hashedText(event: Omit<AuditEvent, 'hash'>): string {
+  return canonicalize(event) ?? '';
+}
+
 export function hashOfEvent(event: Omit<AuditEvent, 'hash'>): string {
-  return digest('sha256', canonicalize(event) ?? '');
+  return digest('sha256', hashedText(event));
 }
 
 function eventAfter(head: ChainHead | undefined, step: Step, stamp: Stamp): AuditEvent {
