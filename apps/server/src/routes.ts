@@ -1,6 +1,8 @@
 export { authRoutes } from './auth/routes';
+export { claimRoutes } from './claims/routes';
 export { commandRoutes } from './commands/routes';
 export { complaintRoutes } from './complaints/routes';
+export { dashboardRoutes } from './dashboard/routes';
 export { healthRoutes } from './health/routes';
 export { heldWorkRoutes } from './held-work/routes';
 export { historyRoutes } from './history/routes';

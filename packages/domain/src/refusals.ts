@@ -84,6 +84,10 @@ const catalogue = {
   'no-preview': [404, 'This file has no preview. Download the original'],
   'file-missing': [404, "The file is missing from the server's storage. Contact your admin"],
 
+  'not-claimable': [409, 'Only a swap under warranty that was not voided can be claimed'],
+  'claim-reference-required': [400, "Enter the manufacturer's reference for this claim"],
+  'print-failed': [500, 'The report could not be made. Free some space and try again'],
+
   'request-decided': [409, 'This part request has already been decided'],
   'request-not-approved': [409, 'This part request is not approved'],
   'request-finished': [409, 'This part request is already installed, rejected or cancelled'],

@@ -44,6 +44,7 @@ const finders: { [Name in keyof LookUps]: Finder<LookUps[Name]> } = {
     (serial) => sql`
       ${selectFrom('partRequests')} where r.assigned_serial = ${serial} and r.status = 'approved'`,
   ),
+  claim: byId('claims'),
   user: byId('users'),
   otherActiveAdmin: underLock(
     () => 'admins',

@@ -24,6 +24,7 @@ export const columns: { [Name in Table]: Record<keyof Rows[Name], Kind> } = {
     archived: plain,
   },
   users: { id: plain, externalId: plain, name: plain, role: plain, regionId: plain, active: plain },
+  claims: { id: plain, status: plain, reference: plain, unitReturned: plain, note: plain },
   customers: {
     id: plain,
     name: plain,

@@ -45,7 +45,7 @@ export function eventsFor(steps: Step[], openedVersions: Map<string, Version>): 
         else others.set('everything', { kind: 'everything' });
       } else if (table === 'customers' || table === 'units') {
         if (before) others.set(id, { kind: 'site', id });
-      } else if (!isChildTable(table)) {
+      } else if (!isChildTable(table) && table !== 'claims') {
         others.set('everything', { kind: 'everything' });
       }
     }

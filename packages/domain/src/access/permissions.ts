@@ -25,6 +25,11 @@ export function mayManage(person: Person, place: InRegion): boolean {
   return isAdmin(person) || supervises(person, place);
 }
 
+/** See the dashboard and the claims queue, each limited to the complaints that they may read. */
+export function oversees(person: Person): boolean {
+  return isAdmin(person) || (person.active && person.role === 'supervisor');
+}
+
 /** Look up and create complaints, customers and units. */
 export function mayServe(person: Person, place: InRegion): boolean {
   return isAdmin(person) || worksIn(person, place);

@@ -29,6 +29,7 @@ export const actionLabels = {
   holdWork: 'Work held',
   acceptHeldWork: 'Held work accepted',
   dismissHeldWork: 'Held work dismissed',
+  updateClaim: 'Warranty claim updated',
   editCustomer: 'Customer edited',
   moveCustomer: 'Customer moved to another region',
   editUnit: 'Unit edited',

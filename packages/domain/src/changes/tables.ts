@@ -1,5 +1,6 @@
 import type { User } from '../accounts/user';
 import type { Catalogues } from '../catalogues/records';
+import type { Claim } from '../claims/claim';
 import type { Complaint } from '../complaints/complaint';
 import type { Customer } from '../customers/customer';
 import type { Evidence } from '../evidence/evidence';
@@ -45,6 +46,7 @@ export interface Rows extends ChildRows, Omit<Catalogues, 'people'> {
   customers: Customer;
   units: ProductUnit;
   complaints: Complaint;
+  claims: Claim;
   heldWork: HeldWork;
 }
 

@@ -1,5 +1,6 @@
 export * from '../accounts/commands';
 export * from '../catalogues/commands';
+export * from '../claims/commands';
 export * from '../complaints/assign';
 export * from '../complaints/create';
 export * from '../complaints/edit';

@@ -7,6 +7,7 @@ import type {
   SlaRule,
   TestPreset,
 } from '../catalogues/records';
+import type { Claim } from '../claims/claim';
 import type { ComplaintFile } from '../complaints/document';
 import type { Customer } from '../customers/customer';
 import type { PartRequest } from '../parts/part-request';
@@ -22,6 +23,8 @@ export interface LookUps {
   complaintsOfCustomer: ComplaintFile[];
   /** The approved part request that holds a stock serial. */
   requestBySerial: PartRequest;
+  /** By the id of its swap. */
+  claim: Claim;
   user: Person;
   /** Any active admin but the user with this id. */
   otherActiveAdmin: Person;

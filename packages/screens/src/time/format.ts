@@ -1,12 +1,7 @@
 import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, type Day } from '@fsc/domain/time/calendar';
+import { formatDay } from '@fsc/domain/time/spelling';
 
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
-
-/** "8 Jan 2027". */
-export function formatDay(day: Day): string {
-  const [year, month = 1, date] = day.split('-').map(Number);
-  return `${date} ${MONTHS[month - 1]} ${year}`;
-}
+export { formatDay };
 
 /** "Today", "Yesterday", "Tomorrow", "8 Jan", or with its year when that is not this one. */
 export function formatNearDay(day: Day, today: Day): string {
