@@ -1,29 +1,54 @@
 import { isAdmin } from '@fsc/domain/access/permissions';
+import type { Person } from '@fsc/domain/accounts/user';
 import { parse } from '@fsc/domain/input/validate';
 import { fold } from '@fsc/domain/search/fold';
 import { SITES_PER_SEARCH, siteQuery, type SiteMatch } from '@fsc/domain/search/sites';
+import { termOf } from '@fsc/domain/search/term';
+import { maxBy } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
-import sql from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
+import { holdsTerm } from '../search/term-sql';
 import type { Services } from '../services';
 import { siteFields, unitsWithCustomers } from './site-sql';
 
+const siteText = sql`site_text(cu.name_folded, u.serials_folded, cu.phone_digits)`;
+
+/**
+ * No index spans customers and units, so each is asked in turn for a piece that every match holds.
+ * A whole serial or name is asked for apart, so that longer ones cannot crowd it out.
+ */
+function selectMatches(user: Person, query: string): Sql {
+  const term = termOf(query);
+  const whole = fold(query);
+  const piece = `%${term.nationalNumber ?? maxBy(term.words, ({ length }) => length)}%`;
+  const served = isAdmin(user) ? sql`true` : sql`cu.region_id = ${user.regionId}`;
+
+  const isWholeSerial = sql`(u.serials_folded like ${whole} or u.serials_folded like ${`% ${whole}`})`;
+  const isWholeName = sql`cu.name_folded like ${whole}`;
+  const candidates = [
+    isWholeSerial,
+    isWholeName,
+    sql`u.serials_folded like ${piece}`,
+    sql`(cu.name_folded like ${piece} or cu.phone_digits like ${piece})`,
+  ].map(
+    (indexed) => sql`(
+      select u.id from ${unitsWithCustomers}
+      where ${served} and ${indexed} and ${holdsTerm(siteText, term)} limit ${SITES_PER_SEARCH})`,
+  );
+
+  return sql`
+    select ${siteFields}, array(
+      select c.ticket_no from complaints c where c.unit_id = u.id and c.status <> 'Closed'
+    ) as "unclosedTickets"
+    from ${unitsWithCustomers}
+    where u.id in (${join(candidates, ' union all ')})
+    order by ${isWholeSerial} or ${isWholeName} desc, cu.name, u.serial_no
+    limit ${SITES_PER_SEARCH}`;
+}
+
 export function siteRoutes(app: FastifyInstance, { db }: Services): void {
   app.get('/api/sites', async ({ query, user }) => {
-    const pattern = `%${fold(parse(siteQuery, query).q)}%`;
-    const served = isAdmin(user) ? sql`true` : sql`cu.region_id = ${user.regionId}`;
-
-    const items = await db.rows<SiteMatch>(
-      sql`
-        select ${siteFields}, array(
-          select c.ticket_no from complaints c where c.unit_id = u.id and c.status <> 'Closed'
-        ) as "unclosedTickets"
-        from ${unitsWithCustomers}
-        where ${served} and (
-          u.serials_folded like ${pattern}
-          or cu.name_folded like ${pattern} or cu.phone_digits like ${pattern})
-        order by cu.name, u.serial_no limit ${SITES_PER_SEARCH}`,
-      { planEachTime: true },
-    );
-    return { items };
+    const matches = selectMatches(user, parse(siteQuery, query).q);
+    return { items: await db.rows<SiteMatch>(matches, { planEachTime: true }) };
   });
 }

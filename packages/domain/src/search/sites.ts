@@ -1,8 +1,8 @@
 import Joi from 'joi';
-import { digitsOf } from '../customers/phone';
 import { saying } from '../input/fields';
 import type { Site } from '../units/unit';
 import { fold } from './fold';
+import { LONGEST_QUERY, matchesTerm, termOf } from './term';
 
 export const SITES_PER_SEARCH = 20;
 const SHORTEST_QUERY = 3;
@@ -19,9 +19,9 @@ export function isSiteQuery(query: string): boolean {
 
 export const siteQuery = Joi.object<{ q: string }>({
   q: saying(
-    'Type 3–200 letters or digits',
+    `Type ${SHORTEST_QUERY}–${LONGEST_QUERY} letters or digits`,
     Joi.string()
-      .max(200)
+      .max(LONGEST_QUERY)
       .custom((query: string, helpers) =>
         isSiteQuery(query) ? query : helpers.error('any.invalid'),
       )
@@ -29,8 +29,6 @@ export const siteQuery = Joi.object<{ q: string }>({
   ),
 });
 
-export function siteMatches({ customer, unit }: Site, query: string): boolean {
-  const term = fold(query);
-  const texts = [customer.name, digitsOf(customer.phone), unit.serialNo, ...unit.formerSerials];
-  return texts.some((text) => fold(text).includes(term));
+export function siteMatches(site: Site, query: string): boolean {
+  return matchesTerm(site, termOf(query));
 }
