@@ -13,3 +13,4 @@ export { mapRoutes } from './places/routes';
 export { siteRoutes } from './sites/routes';
 export { syncRoutes } from './sync/routes';
 export { userRoutes } from './users/routes';
+export { searchRoutes } from './search/routes';
