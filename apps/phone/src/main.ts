@@ -7,6 +7,7 @@ import { links } from './links';
 import { location } from './location';
 import { media } from './media/media';
 import { platform } from './platform';
+import { Scanner } from './scanner';
 import { pickSpreadsheet } from './spreadsheets';
 
 start({
@@ -19,4 +20,5 @@ start({
   location,
   media,
   DateInput,
+  Scanner,
 });

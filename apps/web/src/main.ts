@@ -8,6 +8,7 @@ import { links } from './links';
 import { location } from './location';
 import { media } from './media/media';
 import { platform } from './platform';
+import { Scanner } from './scanner';
 import { pickSpreadsheet } from './spreadsheets';
 
 start({
@@ -20,4 +21,5 @@ start({
   location,
   media,
   DateInput,
+  Scanner,
 });

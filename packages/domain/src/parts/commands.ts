@@ -7,7 +7,7 @@ import { recordRef } from '../complaints/fields';
 import { id, oneOf, optional, reason, text, wholeNumber } from '../input/fields';
 import { refuse } from '../refusals';
 import { serial } from '../units/serial';
-import { partRequestLabels, type PartRequest } from './part-request';
+import { isLive, partRequestLabels, type PartRequest } from './part-request';
 
 interface StockSerial extends RecordRef {
   assignedSerial?: string | null;
@@ -130,9 +130,7 @@ export const cancelPartRequest = complaintCommand<RecordRef & { reason: string }
   decide(context, input) {
     const request = requestIn(context, input);
     if (!request) return refuse('unknown-record');
-    if (request.status !== 'requested' && request.status !== 'approved') {
-      return refuse('request-finished');
-    }
+    if (!isLive(request)) return refuse('request-finished');
     const changes = [update('partRequests', request, { status: 'cancelled', note: input.reason })];
     return [{ action: 'cancelPartRequest', detail: input.reason, changes }];
   },

@@ -23,3 +23,8 @@ export interface PartRequest {
   createdAt: Instant;
   receivedAt: Instant;
 }
+
+/** A request that is still waiting to be decided or fitted. */
+export function isLive({ status }: PartRequest): boolean {
+  return status === 'requested' || status === 'approved';
+}

@@ -10,15 +10,12 @@ import { refuse } from '../refusals';
 import { serial } from '../units/serial';
 import { withSerial } from '../units/unit';
 import { isUnderWarranty } from '../units/warranty';
-import { isStanding, type Replacement } from './replacement';
+import { replacementPhotos, voidableSwap, type Replacement } from './replacement';
 
 type Swap = RecordRef & Pick<Replacement, 'oldSerial' | 'newSerial' | 'evidenceIds'>;
 
-/** A photo that is still queued counts: its hash is already on record. */
-function citesReplacementPhotos({ evidence }: ComplaintFile, { evidenceIds }: Swap): boolean {
-  const photoIds = evidence
-    .filter(({ kind, tag }) => kind === 'photo' && tag === 'replacement')
-    .map((photo) => photo.id);
+function citesReplacementPhotos(complaint: ComplaintFile, { evidenceIds }: Swap): boolean {
+  const photoIds = replacementPhotos(complaint).map((photo) => photo.id);
   return evidenceIds.length > 0 && evidenceIds.every((cited) => photoIds.includes(cited));
 }
 
@@ -77,8 +74,8 @@ export const voidReplacement = complaintCommand<RecordRef & { reason: string }>(
   allow: supervises,
   decide({ complaint, site, siteBySerial, requestBySerial }, input) {
     const { unit } = site ?? complaint;
-    const swap = complaint.replacements.findLast(isStanding);
-    if (swap?.id !== input.id || swap.newSerial !== unit.serialNo) return refuse('swap-not-latest');
+    const swap = voidableSwap({ ...complaint, unit });
+    if (swap?.id !== input.id) return refuse('swap-not-latest');
     if (siteBySerial || requestBySerial) return refuse('serial-in-use');
 
     // The voided serial is a former serial only if the unit really had it before this swap.

@@ -1,4 +1,6 @@
+import type { Evidence } from '../evidence/evidence';
 import type { Instant } from '../time/calendar';
+import type { ProductUnit } from '../units/unit';
 
 export interface Replacement {
   id: string;
@@ -21,4 +23,18 @@ export interface Replacement {
 /** A swap that has not been voided. */
 export function isStanding(replacement: Replacement): boolean {
   return replacement.voidReason === null;
+}
+
+/** The complaint's latest swap, unless the unit has had another serial since. */
+export function voidableSwap(complaint: {
+  replacements: Replacement[];
+  unit: ProductUnit;
+}): Replacement | undefined {
+  const swap = complaint.replacements.findLast(isStanding);
+  return swap?.newSerial === complaint.unit.serialNo ? swap : undefined;
+}
+
+/** What a swap may cite. A photo that is still queued counts: its hash is already on record. */
+export function replacementPhotos(complaint: { evidence: Evidence[] }): Evidence[] {
+  return complaint.evidence.filter(({ kind, tag }) => kind === 'photo' && tag === 'replacement');
 }

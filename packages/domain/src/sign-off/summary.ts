@@ -4,6 +4,10 @@ import { readingOf, type WorkLog } from '../work-logs/work-log';
 
 export const LONGEST_SUMMARY = 20_000;
 
+function workDone(resolution: string): string {
+  return `Work done: ${resolution}`;
+}
+
 /** Notes are the team's own, so the customer is not asked to sign for them. */
 function linesFor(log: WorkLog): string[] {
   switch (log.type) {
@@ -14,15 +18,20 @@ function linesFor(log: WorkLog): string[] {
     case 'test':
       return [`Tested: ${readingOf(log)} (${log.pass ? 'pass' : 'fail'})`];
     case 'resolution':
-      return [`Work done: ${log.text}`];
+      return [workDone(log.text)];
   }
 }
 
 /** What the customer reads and signs for. */
-export function workSummary(complaint: ComplaintFile, partName: (id: string) => string): string {
+export function workSummary(
+  complaint: ComplaintFile,
+  partName: (id: string) => string,
+  resolutionToLog?: string,
+): string {
   const lines = [
     `Reported: ${complaint.description}`,
     ...complaint.workLogs.flatMap(linesFor),
+    ...(resolutionToLog ? [workDone(resolutionToLog)] : []),
     ...complaint.partRequests
       .filter(({ status }) => status === 'installed')
       .map(({ partId, qty }) => `Part fitted: ${qty} × ${partName(partId)}`),

@@ -6,6 +6,7 @@ import type { Downloads } from './downloads';
 import type { Links } from './links';
 import type { DeviceLocation } from './location';
 import type { DeviceMedia } from './media';
+import type { ScannerProps } from './scanner';
 import type { CaptureView } from './signature';
 import type { PickSpreadsheet } from './spreadsheets';
 
@@ -20,4 +21,5 @@ export interface Device {
   location: DeviceLocation;
   media: DeviceMedia;
   DateInput: ComponentType<DateInputProps>;
+  Scanner: ComponentType<ScannerProps>;
 }

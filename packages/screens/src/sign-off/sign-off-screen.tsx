@@ -1,3 +1,4 @@
+import { workSummary } from '@fsc/domain/sign-off/summary';
 import type { ReactNode } from 'react';
 import { captionOf, useComplaint } from '../complaint/context';
 import { Fields, TextField } from '../forms/fields';
@@ -5,18 +6,18 @@ import { FormScreen } from '../forms/form-screen';
 import { useDraftedForm } from '../forms/use-drafted-form';
 import { useNewId } from '../forms/use-new-id';
 import { Group } from '../kit/group';
+import { usePartName } from '../parts/catalogue';
 import { useSession } from '../session/context';
 import { useGoBack } from '../shell/use-go-back';
 import { SignatureField, useSignaturePad } from './signature-field';
 import { Summary } from './summary';
-import { useWorkSummary } from './use-work-summary';
 
 export function SignOffScreen(): ReactNode {
   const complaint = useComplaint();
   const { id: complaintId, reopenCount } = complaint;
   const { submit } = useSession();
   const id = useNewId();
-  const summary = useWorkSummary();
+  const summary = workSummary(complaint, usePartName());
   const pad = useSignaturePad();
 
   const form = useDraftedForm({

@@ -1,3 +1,4 @@
+import { mayFinishUnsigned } from '@fsc/domain/sign-off/finish-unsigned';
 import {
   currentSignOff,
   NOT_SIGNED_BY_CUSTOMER,
@@ -7,6 +8,7 @@ import { router } from 'expo-router';
 import Signature from 'lucide-react-native/icons/signature';
 import type { ReactNode } from 'react';
 import { useComplaint, useMay, useNameOf } from '../complaint/context';
+import { SignatureImage } from '../evidence/signature-image';
 import { Badge } from '../kit/badge';
 import { Button } from '../kit/button';
 import { Cell, Fact, Group } from '../kit/group';
@@ -37,6 +39,9 @@ function SignOffRecord({ signOff }: { signOff: SignOff }): ReactNode {
       {signOff.unsignedReason ? <Fact label="Reason" value={signOff.unsignedReason} /> : null}
       {signOff.remark ? <Fact label="Remark" value={signOff.remark} /> : null}
       <Summary text={signOff.summary} />
+      <Cell>
+        <SignatureImage signOff={signOff} />
+      </Cell>
     </Group>
   );
 }
@@ -52,6 +57,14 @@ export function SignOffTab(): ReactNode {
     />
   );
 
+  const finishButton = useMay(mayFinishUnsigned) && !currentSignOff(complaint) && (
+    <Button
+      label="Finish without the customer"
+      look="plain"
+      onPress={() => router.push(`/complaints/${complaint.id}/finish-unsigned`)}
+    />
+  );
+
   if (complaint.signOffs.length === 0) {
     return (
       <EmptyState
@@ -60,12 +73,14 @@ export function SignOffTab(): ReactNode {
         text="The customer reads a summary of the work and signs on this screen."
       >
         {takeButton}
+        {finishButton}
       </EmptyState>
     );
   }
   return (
     <>
       {takeButton}
+      {finishButton}
       {complaint.signOffs.toReversed().map((signOff) => (
         <SignOffRecord key={signOff.id} signOff={signOff} />
       ))}

@@ -1,0 +1,55 @@
+import { isUnderWarranty } from '@fsc/domain/units/warranty';
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { captionOf, useComplaint } from '../complaint/context';
+import { Fields } from '../forms/fields';
+import { FormScreen } from '../forms/form-screen';
+import { useCommandForm } from '../forms/use-command-form';
+import { useNewId } from '../forms/use-new-id';
+import { Cell, Group } from '../kit/group';
+import { SerialField } from '../serials/serial-field';
+import { useTimes } from '../time/use-times';
+import { attachedPhotoIds, PhotoField } from './photo-field';
+import { WarrantyVerdict } from './warranty-verdict';
+
+export function ReplacementScreen(): ReactNode {
+  const complaint = useComplaint();
+  const { unit, partRequests } = complaint;
+  const { now, timeZone } = useTimes();
+  const id = useNewId();
+  const form = useCommandForm('recordReplacement', {
+    defaults: { oldSerial: '', newSerial: '', toggledIds: [] },
+    toInput: ({ oldSerial, newSerial, toggledIds }) => ({
+      id,
+      complaintId: complaint.id,
+      oldSerial,
+      newSerial,
+      evidenceIds: attachedPhotoIds(complaint, toggledIds),
+    }),
+  });
+  const approved = partRequests.filter(({ status }) => status === 'approved');
+  const stock = compact(approved.map(({ assignedSerial }) => assignedSerial)).join(', ');
+
+  return (
+    <FormScreen
+      form={form}
+      title="Record replacement"
+      subtitle={captionOf(complaint)}
+      saveLabel="Save replacement"
+    >
+      <Fields>
+        <SerialField name="oldSerial" label="Old serial" hint={`On record: ${unit.serialNo}`} />
+        <SerialField name="newSerial" label="New serial" hint={stock && `From stock: ${stock}`} />
+        <PhotoField />
+      </Fields>
+      <Group title="Warranty for a swap today">
+        <Cell>
+          <WarrantyVerdict
+            underWarranty={isUnderWarranty(unit, now, timeZone)}
+            warrantyEnd={unit.warrantyEnd}
+          />
+        </Cell>
+      </Group>
+    </FormScreen>
+  );
+}
