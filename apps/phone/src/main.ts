@@ -7,6 +7,7 @@ import { links } from './links';
 import { location } from './location';
 import { media } from './media/media';
 import { platform } from './platform';
+import { print } from './print';
 import { Scanner } from './scanner';
 import { pickSpreadsheet } from './spreadsheets';
 
@@ -15,6 +16,7 @@ start({
   alerts,
   captureView,
   downloads,
+  print,
   pickSpreadsheet,
   links,
   location,

@@ -8,6 +8,7 @@ import { links } from './links';
 import { location } from './location';
 import { media } from './media/media';
 import { platform } from './platform';
+import { print } from './print';
 import { Scanner } from './scanner';
 import { pickSpreadsheet } from './spreadsheets';
 
@@ -16,6 +17,7 @@ start({
   alerts,
   captureView: (view, size) => captureRef(view, { ...size, format: 'png', result: 'base64' }),
   downloads,
+  print,
   pickSpreadsheet,
   links,
   location,

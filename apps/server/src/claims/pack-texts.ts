@@ -32,7 +32,7 @@ Run these in this folder. On macOS, write "shasum -a 256" for "sha256sum".
       grep -q "\\"previousHash\\":$previous" "$event" || echo "BROKEN at $event"
       previous=\\"$(sha256sum "$event" | cut -c1-64)\\"
     done
-    echo $previous
+    echo $previous | tr -d '"'
 
 3. Each photo, video and signature is one that the chain recorded. This should print nothing.
 

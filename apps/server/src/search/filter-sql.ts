@@ -69,6 +69,9 @@ export function matchingFilters(filters: ComplaintFilters, { now, timeZone }: Mo
     customerId && sql`c.customer_id = ${customerId}`,
     unitId && sql`c.unit_id = ${unitId}`,
     slaBreached !== undefined && sql`c.sla_breached = ${slaBreached}`,
+    filters.firstTimeFix !== undefined &&
+      sql`exists (
+        select from complaint_facts f where f.id = c.id and f.first_time_fix = ${filters.firstTimeFix})`,
     created && within(sql`c.created_at`, created),
     visited && visitedWithin(visited),
     resolved && resolvedWithin(resolved),

@@ -17,6 +17,7 @@ export interface ComplaintFilters {
   customerId?: string;
   unitId?: string;
   slaBreached?: boolean;
+  firstTimeFix?: boolean;
   createdFrom?: Day;
   createdTo?: Day;
   visitFrom?: Day;
@@ -49,6 +50,7 @@ const filterFields: Record<keyof ComplaintFilters, Joi.AnySchema> = {
   customerId: id(),
   unitId: id(),
   slaBreached: saying('slaBreached must be true or false', Joi.boolean()),
+  firstTimeFix: saying('firstTimeFix must be true or false', Joi.boolean()),
   createdFrom: day('Created from'),
   createdTo: day('Created to'),
   visitFrom: day('Visit from'),

@@ -1,4 +1,5 @@
-import type { ComplaintFile } from '../complaints/document';
+import type { ComplaintDocument, ComplaintFile } from '../complaints/document';
+import { wasFixedFirstTime } from '../dashboard/first-time-fix';
 import type { Instant } from '../time/calendar';
 import { dateKinds, periodOf, type ComplaintFilters, type DateKind, type Period } from './filters';
 import { isInQueue, type QueueFacts } from './queues';
@@ -23,12 +24,12 @@ function allows<Value>(wanted: Value | undefined, actual: Value): boolean {
 }
 
 /** Searches the complaints on a device. The server gives the same answer in SQL. */
-export function searchComplaints<File extends ComplaintFile>(
+export function searchComplaints<File extends ComplaintDocument>(
   complaints: File[],
   filters: ComplaintFilters,
   facts: QueueFacts & { timeZone: string },
 ): File[] {
-  const { q, status, queue } = filters;
+  const { q, status, queue, firstTimeFix } = filters;
   const term = q?.trim() ? termOf(q) : undefined;
   const periods = dateKinds.flatMap((kind) => {
     const period = periodOf(filters, kind, facts.timeZone);
@@ -44,6 +45,7 @@ export function searchComplaints<File extends ComplaintFile>(
       allows(filters.customerId, complaint.customerId) &&
       allows(filters.unitId, complaint.unitId) &&
       allows(filters.slaBreached, complaint.slaBreached) &&
+      (firstTimeFix === undefined || firstTimeFix === wasFixedFirstTime(complaint)) &&
       (!queue || isInQueue(complaint, queue, facts)) &&
       (!term || matchesTerm(complaint, term)) &&
       periods.every(({ kind, period }) =>

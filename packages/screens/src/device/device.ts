@@ -7,6 +7,7 @@ import type { Links } from './links';
 import type { DeviceLocation } from './location';
 import type { DeviceMedia } from './media';
 import type { ScannerProps } from './scanner';
+import type { Print } from './print';
 import type { CaptureView } from './signature';
 import type { PickSpreadsheet } from './spreadsheets';
 
@@ -16,6 +17,7 @@ export interface Device {
   alerts: Alerts;
   captureView: CaptureView;
   downloads: Downloads;
+  print: Print;
   pickSpreadsheet: PickSpreadsheet;
   links: Links;
   location: DeviceLocation;

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { ClaimAdvice } from '../claims/claim-advice';
 import { HeldWorkSection } from '../held-work/held-work-section';
+import { ReportButton } from '../report/report-button';
 import { ComplaintSection } from './complaint-section';
 import { SiteSections } from './site-sections';
 
@@ -7,7 +9,9 @@ export function OverviewTab(): ReactNode {
   return (
     <>
       <HeldWorkSection />
+      <ClaimAdvice />
       <ComplaintSection />
+      <ReportButton />
       <SiteSections />
     </>
   );

@@ -12,17 +12,19 @@ export interface ServerRead<Data> {
 
 /**
  * Reads what the device does not cache, and reads it again after each sync. A null path reads
- * nothing. `keepPrevious` goes on showing the last path's data while the next loads.
+ * nothing. `keepPrevious` goes on showing the last path's data while the next loads. `everyMs` is
+ * for costly reads, which follow the clock instead of the syncs.
  */
 export function useServerRead<Data>(
   path: string | null,
-  { keepPrevious = false } = {},
+  { keepPrevious = false, everyMs = 0 } = {},
 ): ServerRead<Data> {
   const { api } = useSession();
   const query = useQuery({
     queryKey: [path],
     queryFn: () => api.get<Data>(path ?? ''),
     enabled: path !== null,
+    ...(everyMs > 0 && { staleTime: 'static', refetchInterval: everyMs, gcTime: 0 }),
     placeholderData: keepPrevious && path !== null ? keepPreviousData : undefined,
   });
   const refusal = query.error ? refusalOf(query.error) : undefined;

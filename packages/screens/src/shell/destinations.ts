@@ -1,8 +1,10 @@
 import type { Role } from '@fsc/domain/accounts/user';
 import Bell from 'lucide-react-native/icons/bell';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CircleEllipsis from 'lucide-react-native/icons/circle-ellipsis';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { Glyph } from '../kit/icon';
 import { useUser } from '../session/state';
 
@@ -19,6 +21,8 @@ export interface Destination {
 const destinations: Destination[] = [
   { path: '/', label: 'Complaints', icon: ClipboardList, inTabBar: true },
   { path: '/notifications', label: 'Notifications', icon: Bell, inTabBar: true },
+  { path: '/claims', label: 'Claims', icon: ShieldCheck, roles: ['supervisor', 'admin'] },
+  { path: '/dashboard', label: 'Dashboard', icon: ChartColumn, roles: ['supervisor', 'admin'] },
   { path: '/admin', label: 'Admin', icon: Settings, roles: ['admin'] },
   { path: '/more', label: 'More', icon: CircleEllipsis, inTabBar: true },
 ];

@@ -1,0 +1,105 @@
+import { claimStatusLabels } from '@fsc/domain/claims/claim';
+import { claimGapLabels, claimGaps } from '@fsc/domain/claims/gaps';
+import { packNameOf, type ClaimCard } from '@fsc/domain/claims/queue';
+import type { ComplaintDocument } from '@fsc/domain/complaints/document';
+import { pickBy } from 'es-toolkit';
+import { router, useLocalSearchParams } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import { useState, type ReactNode } from 'react';
+import { ChoiceField, Fields, TextField } from '../forms/fields';
+import { FormScreen } from '../forms/form-screen';
+import { report } from '../forms/report';
+import { useForm, type Values } from '../forms/use-form';
+import { Banner } from '../kit/banner';
+import { Button } from '../kit/button';
+import { optionsFrom } from '../kit/choice';
+import { Cell, Fact, Group, Row } from '../kit/group';
+import { useSession } from '../session/context';
+import { NotReadYet } from '../session/not-read-yet';
+import { useServerRead } from '../session/use-server-read';
+import { Screen } from '../shell/screen';
+import { useGoBack } from '../shell/use-go-back';
+import { useTimes } from '../time/use-times';
+import { useDownload } from '../transfers/use-download';
+
+const TITLE = 'Warranty claim';
+
+const whereabouts = [
+  { value: false, label: 'With us' },
+  { value: true, label: 'Sent back' },
+];
+
+function SwapSection({ claim }: { claim: ClaimCard }): ReactNode {
+  const { date } = useTimes();
+  const download = useDownload();
+  const complaint = useServerRead<ComplaintDocument>(`/api/complaints/${claim.complaintId}`).data;
+  const lacks = complaint ? claimGaps(complaint).map((gap) => claimGapLabels[gap]) : [];
+
+  return (
+    <Group title={`${claim.manufacturer} · ${claim.modelName}`}>
+      <Fact label="Failed serial" value={claim.oldSerial} />
+      <Fact label="New serial" value={claim.newSerial} />
+      <Fact label="Swapped" value={date(claim.swappedAt)} />
+      <Row
+        title="Open the complaint"
+        onPress={() => router.push(`/complaints/${claim.complaintId}`)}
+      />
+      <Cell>
+        {lacks.length > 0 && <Banner text={`The pack lacks ${lacks.join(', ').toLowerCase()}.`} />}
+        <Button
+          label="Download claim pack"
+          icon={Download}
+          onPress={() => report(download(`/api/claims/${claim.id}/pack.zip`, packNameOf(claim)))}
+        />
+      </Cell>
+    </Group>
+  );
+}
+
+function ClaimForm({ claim }: { claim: ClaimCard }): ReactNode {
+  const { id, complaintId, status, reference, unitReturned, note } = claim;
+  const { send } = useSession();
+  const [defaults] = useState<Values>({
+    status,
+    unitReturned,
+    reference: reference ?? '',
+    note: note ?? '',
+  });
+  const form = useForm({
+    defaults,
+    send(values) {
+      // Only what was changed here, so that a colleague's edit of another field stands.
+      const edits = pickBy(values, (value, field) => value !== defaults[field]);
+      return send('updateClaim', { ...edits, id, complaintId });
+    },
+    onSaved: useGoBack(),
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={TITLE}
+      subtitle={`${claim.ticketNo} · ${claim.customerName}`}
+      saveLabel="Save claim"
+    >
+      <SwapSection claim={claim} />
+      <Fields title="With the manufacturer">
+        <ChoiceField name="status" label="Claim status" options={optionsFrom(claimStatusLabels)} />
+        <TextField name="reference" label="Manufacturer’s reference" autoCorrect={false} />
+        <ChoiceField name="unitReturned" label="Failed unit" options={whereabouts} />
+        <TextField name="note" label="Note" hint="Optional. It stays out of the pack." multiline />
+      </Fields>
+    </FormScreen>
+  );
+}
+
+export function ClaimScreen(): ReactNode {
+  const { claimId } = useLocalSearchParams<{ claimId: string }>();
+  const read = useServerRead<ClaimCard>(`/api/claims/${encodeURIComponent(claimId)}`);
+  if (read.data) return <ClaimForm key={claimId} claim={read.data} />;
+  return (
+    <Screen title={TITLE}>
+      <NotReadYet read={read} />
+    </Screen>
+  );
+}
