@@ -1,3 +1,4 @@
+import { startJobs } from '@fsc/server/jobs/schedule';
 import { createServer } from '@fsc/server/server';
 import { closeServices, createLog, openServices } from '@fsc/server/services';
 import { readSettings } from '@fsc/server/settings';
@@ -34,12 +35,13 @@ await runEntryPoint(async () => {
   const metro = await startMetro();
   const door = await openFrontDoor(settings, app.server, metro.url);
   console.log(welcome(`http://${settings.host}:${settings.port}`));
+  const jobs = startJobs(services);
 
   closeWithGrace(async ({ err }) => {
     if (err) console.error(err);
     metro.stop();
     door.close();
-    await app.close();
+    await Promise.all([app.close(), jobs.stop()]);
     await closeServices(services);
   });
 });

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { isSampleDatabase } from './database/sample-marker';
 import { serveWebApp } from './http/web-app';
+import { startJobs } from './jobs/schedule';
 import { createServer } from './server';
 import { closeServices, openServices } from './services';
 import { environment, readSettings } from './settings';
@@ -31,10 +32,11 @@ await runEntryPoint(async () => {
       cause,
     });
   });
+  const jobs = startJobs(services);
 
   closeWithGrace({ logger: services.log }, async ({ err }) => {
     if (err) services.log.fatal({ err }, 'stopping after a fault');
-    await app.close();
+    await Promise.all([app.close(), jobs.stop()]);
     await closeServices(services);
   });
 });

@@ -1,4 +1,5 @@
 import { hashPassword } from '@fsc/server/auth/passwords';
+import { runJobs } from '@fsc/server/jobs/schedule';
 import type { Services } from '@fsc/server/services';
 import sql from 'sql-template-tag';
 import { accounts, regions, SAMPLE_PASSWORD, userFrom } from './accounts';
@@ -46,4 +47,9 @@ export async function fillSample(services: Services): Promise<void> {
     const job = await logComplaint(services, name, report);
     await work?.(job);
   }
+  await runJobs(services);
+  // These people were told as things happened, and have read all but the last day's news.
+  await services.db.rows(
+    sql`update notifications set delivered = true, read = created_at < now() - interval '1 day'`,
+  );
 }

@@ -1,4 +1,5 @@
 export { buildGazetteerSubcommand } from './build-gazetteer';
 export { createAdminSubcommand } from './create-admin';
 export { migrateSubcommand } from './migrate';
+export { runJobsSubcommand } from './run-jobs';
 export { verifySubcommand } from './verify';

@@ -56,3 +56,11 @@ export async function endSession({ db, bus }: Services, refreshToken: string): P
     returning user_id as "userId"`);
   bus.publish(ended.map(({ userId }) => ({ kind: 'user', userId, message: { type: 'stale' } })));
 }
+
+/** Says how many there were. Their devices are no longer registered for notifications. */
+export async function endExpiredSessions(services: Services): Promise<number> {
+  const ended = await services.db.rows(
+    sql`delete from sessions where not ${isLive(services)} returning id`,
+  );
+  return ended.length;
+}

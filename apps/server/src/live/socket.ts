@@ -45,7 +45,7 @@ export function serveSocket(services: Services, viewers: Set<Viewer>, socket: We
     clearTimeout(deadline);
     deadline = setTimeout(() => socket.terminate(), SILENCE_MS);
 
-    await services.channel.register(viewer.user.id, deviceId);
+    await services.channel.register(viewer.claims.sid, deviceId);
     send({ type: 'ready' });
   }
 

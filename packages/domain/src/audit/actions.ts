@@ -14,6 +14,7 @@ export const actionLabels = {
   planVisit: 'Visit planned',
   moveVisit: 'Visit moved',
   cancelVisit: 'Visit cancelled',
+  remindVisit: 'Visit reminder sent',
   checkIn: 'Checked in',
   checkOut: 'Checked out',
   addEvidence: 'Evidence added',

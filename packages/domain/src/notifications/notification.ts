@@ -29,6 +29,9 @@ export interface Notice {
   oncePer?: string;
 }
 
+/** How many of a user's latest notifications their list holds. */
+export const INBOX_SIZE = 100;
+
 export interface Notification {
   id: string;
   userId: string;
@@ -37,6 +40,8 @@ export interface Notification {
   ticketNo: string;
   customerName: string;
   read: boolean;
+  /** One of the user's devices has raised it. */
+  delivered: boolean;
   createdAt: Instant;
 }
 
@@ -46,8 +51,10 @@ export interface NotificationPayload {
   data: { complaintId: string; type: NotificationType };
 }
 
-export function payloadOf(notification: Notification): NotificationPayload {
-  const { type, complaintId, ticketNo, customerName } = notification;
+type Subject = Pick<Notification, 'type' | 'complaintId' | 'ticketNo' | 'customerName'>;
+
+export function payloadOf(subject: Subject): NotificationPayload {
+  const { type, complaintId, ticketNo, customerName } = subject;
   return {
     title: notificationTitles[type],
     body: `${ticketNo} · ${customerName}`,

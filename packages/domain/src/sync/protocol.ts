@@ -103,7 +103,7 @@ export type LiveMessage =
   | { type: 'removed'; key: string }
   /** Something that the device holds, or should hold, has changed. */
   | { type: 'stale' }
-  | { type: 'notification'; payload: NotificationPayload };
+  | { type: 'notification'; id: string; payload: NotificationPayload };
 
 /** What a device sends over the live channel. The token is never part of the address. */
 export type LiveRequest =
