@@ -10,6 +10,7 @@ import type { Host } from './host';
 import { openApi, refusalOf } from './http/api';
 import { createLiveChannel } from './live/channel';
 import { openMedia, type Media } from './media/media';
+import { openNotifications, type Notifications } from './notifications/notifications';
 import { createOutbox, type Outbox, type Typed } from './outbox/outbox';
 import { emptyShelf, openShelf, type Shelf } from './storage/shelf';
 import { createSync, type Sync } from './sync/sync';
@@ -24,6 +25,7 @@ export interface Session extends State, Outbox, Pick<Workspace, 'api' | 'events'
   /** Half-written forms, by form. */
   drafts: Shelf<object>;
   media: Media;
+  notifications: Notifications;
   sync: Sync['run'];
   watch: Sync['watch'];
   /** Runs a command on the server now, for admin work and for records that are not cached. */
@@ -86,6 +88,7 @@ export async function openSession(host: Host, owner: SessionOwner): Promise<Sess
   const live = createLiveChannel(workspace, sync);
   const outbox = createOutbox(workspace, sync.run);
   const media = await openMedia(workspace, outbox.submit, sync.run);
+  const notifications = await openNotifications(workspace, owner.profile);
 
   // A device can be wrong about having no network, so only a failed call means offline.
   const stopWatching = platform.network.watch(() => {
@@ -108,6 +111,7 @@ export async function openSession(host: Host, owner: SessionOwner): Promise<Sess
     hasCache: atom((get) => get(documents.entries).size > 0),
     drafts,
     media,
+    notifications,
     sync: sync.run,
     watch: sync.watch,
     send: (name, input) => thenSync(api.post(`/api/commands/${name}`, input)),
@@ -119,6 +123,7 @@ export async function openSession(host: Host, owner: SessionOwner): Promise<Sess
       for (const shelf of [documents, workspace.outbox, drafts]) shelf.close();
       if (wipeCache) await emptyShelf(documents);
       await media.close({ wipeCache });
+      await notifications.close({ wipeCache });
     },
   };
 }

@@ -11,7 +11,7 @@ import type { OutboxEntry } from './outbox/entry';
 import type { Shelf } from './storage/shelf';
 
 export interface SessionEvents {
-  notification: (payload: NotificationPayload) => void;
+  notification: (payload: NotificationPayload, id: string) => void;
   /** The server refused, dropped or failed a queued command. */
   turnedDown: (entry: OutboxEntry) => void;
   /** Its author has given up a command that did not go through. */

@@ -26,7 +26,9 @@ export async function handleMessage(
   if (message.type === 'pong') return;
   if (message.type === 'complaint') return sync.between(() => applyPush(workspace, sync, message));
 
-  if (message.type === 'notification') workspace.events.emit('notification', message.payload);
+  if (message.type === 'notification') {
+    workspace.events.emit('notification', message.payload, message.id);
+  }
   if (message.type === 'removed') {
     await sync.between(() => workspace.documents.change(() => ({ remove: [message.key] })));
   }

@@ -2,5 +2,5 @@ import { useAtomValue } from 'jotai';
 import { useSession } from '../session/context';
 
 export function useUnreadCount(): number {
-  return useAtomValue(useSession().inbox).filter(({ read }) => !read).length;
+  return useAtomValue(useSession().notifications.list).filter(({ read }) => !read).length;
 }
