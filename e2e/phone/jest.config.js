@@ -1,0 +1,44 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
+/** Packages that ship ES modules or Flow, which Metro would compile and Jest must be told to. */
+const compiledPackages = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@noble',
+  '@scure',
+  '@shopify/flash-list',
+  'jotai',
+  'lucide-react-native',
+  'nanoevents',
+  'sonner-native',
+  'uuid',
+];
+
+function projectFor(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/environment.mjs',
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['@shopify/flash-list/jestSetup'],
+    setupFilesAfterEnv: ['expo-router/testing-library'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${compiledPackages.join('|')})`,
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
+  };
+}
+
+export default {
+  projects: ['ios', 'android'].map(projectFor),
+  globalSetup: '<rootDir>/global-setup.mjs',
+  transform: {},
+  maxWorkers: 2,
+  testTimeout: 300_000,
+};
