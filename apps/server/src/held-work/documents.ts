@@ -37,6 +37,11 @@ export function selectHeldWork(user: Person, complaintIds: Sql, since: Sql): Sql
     where h.state = 'held' and h.complaint_id in (${complaintIds})`;
 }
 
+/** True for the rows of `held_work h`, with their `complaints c`, that the user may see. */
+export function heldWorkReadableBy(user: Person): Sql {
+  return sql`(h.author_id = ${user.id} or (${seesWorkOfOthers(user)} and ${readableBy(user)}))`;
+}
+
 export async function loadHeldWork(
   db: Queryable,
   user: Person,
@@ -46,6 +51,5 @@ export async function loadHeldWork(
   return db.rows(sql`
     select ${keyAndVersion}, (${body}::jsonb #- '{input,signaturePng}')::text as body
     from ${unaccepted}
-    where h.id = any(${ids})
-      and (h.author_id = ${user.id} or (${seesWorkOfOthers(user)} and ${readableBy(user)}))`);
+    where h.id = any(${ids}) and ${heldWorkReadableBy(user)}`);
 }

@@ -2,6 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { HOUR_MS } from '@fsc/domain/time/calendar';
 import { noop } from 'es-toolkit';
 import { endExpiredSessions } from '../auth/sessions';
+import { tidyUploads } from '../media/waiting';
 import type { Services } from '../services';
 import { breachJob } from './breaches';
 import { runJob } from './job';
@@ -41,6 +42,7 @@ export function startJobs(services: Services): { stop: () => Promise<void> } {
       repeat(job.name, job.everyMs, () => runJob(services, job, signal)),
     ),
     repeat('Expired sessions', HOUR_MS, () => endExpiredSessions(services)),
+    repeat('Uploads', HOUR_MS, () => tidyUploads(services)),
   ];
 
   return {

@@ -14,6 +14,10 @@ import {
 } from './staging';
 import { verifyStaged } from './verify';
 
+function isSameFile(one: Promised, other: Promised): boolean {
+  return (['sha256', 'sizeBytes', 'mediaType'] as const).every((fact) => one[fact] === other[fact]);
+}
+
 /**
  * Gives a verified file its key and marks its record done. The complaint's lock lets only one
  * server do so. A file whose command is held has no record yet, and stays where it is.
@@ -23,7 +27,7 @@ async function admit(services: Services, file: Promised): Promise<void> {
   const hasRecord = await inJournal(services, async (journal) => {
     const complaint = await journal.open(file.complaintId);
     const item = complaint?.evidence.find(({ id }) => id === file.id);
-    if (!complaint || item?.sha256 !== file.sha256) return false;
+    if (!complaint || !item || !isSameFile(item, file)) return false;
     if (item.uploadState === 'done') return true;
 
     // A link leaves the staged file in place, for another try if the commit fails.

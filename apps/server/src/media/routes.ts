@@ -22,7 +22,7 @@ async function sendFile(reply: FastifyReply, file: string, type: string): Promis
   return reply
     .code(statusCode)
     .type(type)
-    .headers({ ...headers, 'content-disposition': `attachment; filename="${name}"` })
+    .headers({ ...headers, 'content-disposition': 'attachment' })
     .send(stream);
 }
 
@@ -30,7 +30,7 @@ export function mediaRoutes(app: FastifyInstance, services: Services): void {
   const { db, media } = services;
 
   async function sendOriginal(reply: FastifyReply, reader: Person, id: string): Promise<unknown> {
-    const { objectKey, mediaType } = await findReceived(db, reader, id);
+    const { objectKey, mediaType } = await findReceived(services, reader, id);
     return sendFile(reply, media.pathOf(objectKey), mediaType);
   }
 
@@ -40,7 +40,7 @@ export function mediaRoutes(app: FastifyInstance, services: Services): void {
 
   for (const size of ['thumbnail', 'report'] as const) {
     app.get<MediaRequest>(evidencePath(':id', size), async ({ user, params }, reply) => {
-      const { kind, objectKey } = await findReceived(db, user, params.id);
+      const { kind, objectKey } = await findReceived(services, user, params.id);
       const picture = kind === 'photo' && (await media.picture(objectKey, size));
       if (!picture) throw new RefusalError('no-preview');
       return reply.type('image/jpeg').send(picture);
@@ -54,7 +54,7 @@ export function mediaRoutes(app: FastifyInstance, services: Services): void {
 
   // A link is for players, which cannot send an Authorization header.
   app.post<MediaRequest>(evidencePath(':id', 'link'), async ({ user, claims, params }) => {
-    const { id } = await findReceived(db, user, params.id);
+    const { id } = await findReceived(services, user, params.id);
     const token = issuePass(services, claims, { kind: 'link', evidenceId: id });
     return { path: `${evidencePath(id, 'link')}?token=${token}` };
   });

@@ -2,7 +2,7 @@ import { constants } from 'node:fs';
 import { mkdir, open, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import type { Evidence } from '@fsc/domain/evidence/evidence';
+import { mediaTypes, type Evidence } from '@fsc/domain/evidence/evidence';
 import { RefusalError } from '@fsc/domain/refusals';
 import type { MediaStore } from './store';
 
@@ -16,14 +16,20 @@ export interface Piece {
   bytes: AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 }
 
-/** An upload's own folder. Nothing is ever served from it. */
+export const STAGING_FOLDER = 'uploads';
+
+/** The folder where an upload stays until its record is done. */
 export function stagingKey({ complaintId, id }: Pick<Promised, 'id' | 'complaintId'>): string {
-  return `uploads/${complaintId}_${id}`;
+  return `${STAGING_FOLDER}/${complaintId}_${id}`;
 }
 
-/** The hash is in the name, so bytes sent under one promise never count towards another. */
+/** Hash and type are in the name, so bytes sent under one promise never count towards another. */
+export function stagedKey(file: Promised, stage: string): string {
+  return `${stagingKey(file)}/${file.sha256}.${mediaTypes[file.mediaType].extension}.${stage}`;
+}
+
 export function stagedPath(media: MediaStore, file: Promised, stage: string): string {
-  return media.pathOf(`${stagingKey(file)}/${file.sha256}.${stage}`);
+  return media.pathOf(stagedKey(file, stage));
 }
 
 export function stagedBytes(media: MediaStore, file: Promised, stage: string): Promise<number> {

@@ -1,11 +1,12 @@
-import type { RecordRef } from '@fsc/domain/commands/command';
-import { uploadPath, type UploadGrant, type UploadProgress } from '@fsc/domain/evidence/transfer';
 import type { Person } from '@fsc/domain/accounts/user';
+import type { RecordRef } from '@fsc/domain/commands/command';
+import type { Evidence } from '@fsc/domain/evidence/evidence';
+import { uploadPath, type UploadGrant, type UploadProgress } from '@fsc/domain/evidence/transfer';
 import { RefusalError } from '@fsc/domain/refusals';
 import { MINUTE_MS } from '@fsc/domain/time/calendar';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Services } from '../services';
-import { findUpload, type Upload } from './find';
+import { findUpload } from './find';
 import { holderOf, issuePass } from './passes';
 import { receivePiece, resumeUpload } from './receive';
 import type { Piece } from './staging';
@@ -13,7 +14,7 @@ import type { Piece } from './staging';
 const PATH = uploadPath({ complaintId: ':complaintId', id: ':id' });
 
 /** With no `Content-Range`, the body is the whole file. */
-function pieceIn({ headers, raw }: FastifyRequest, { sizeBytes }: Upload): Piece {
+function pieceIn({ headers, raw }: FastifyRequest, { sizeBytes }: Evidence): Piece {
   const range = headers['content-range'] ?? `bytes 0-${sizeBytes - 1}/${sizeBytes}`;
   const [, first, last, total] = /^bytes (\d+)-(\d+)\/(\d+)$/.exec(range) ?? [];
   const [start, end] = [Number(first), Number(last) + 1];
@@ -35,7 +36,7 @@ export function uploadRoutes(app: FastifyInstance, services: Services): void {
   async function advance(
     uploader: Person,
     ref: RecordRef,
-    work: (upload: Upload) => Promise<UploadProgress>,
+    work: (upload: Evidence) => Promise<UploadProgress>,
   ): Promise<UploadProgress> {
     const upload = await findUpload(services.db, uploader, ref);
     const finished = { offset: upload.sizeBytes, done: true };

@@ -1,4 +1,5 @@
 import type { Evidence } from '@fsc/domain/evidence/evidence';
+import { addsEvidence } from '@fsc/domain/evidence/new-evidence';
 import { evidencePath } from '@fsc/domain/evidence/transfer';
 import { refuse, type Refusal } from '@fsc/domain/refusals';
 import { noop } from 'es-toolkit';
@@ -8,7 +9,7 @@ import { addMedia, type NewMedia } from './add';
 import { removeAllBut, type Address } from './files';
 import { followCache } from './follow-cache';
 import { createPictures, type Pictures } from './pictures';
-import { openQueue, recordIdOf, WAIT_FOR_WIFI, type Queue, type Upload } from './queue';
+import { openQueue, WAIT_FOR_WIFI, type Queue, type Upload } from './queue';
 import { createUploader, type Uploader } from './uploader';
 
 type Saving = Promise<Refusal | undefined>;
@@ -50,7 +51,7 @@ function sendByItself(workspace: Workspace, queue: Queue, uploader: Uploader): v
       void uploader.runNow();
     }),
     events.on('discarded', (entry) => {
-      if (entry.name === 'addEvidence') void saving(queue.end(recordIdOf(entry) ?? ''));
+      if (addsEvidence(entry)) void saving(queue.end(entry.input.id));
     }),
   ];
   for (const stop of stops) signal.addEventListener('abort', stop);

@@ -3,16 +3,12 @@ import { mayWorkOn } from '../access/permissions';
 import { insert, remove } from '../changes/change';
 import { complaintCommand, type RecordRef } from '../commands/command';
 import { recordRef } from '../complaints/fields';
-import { pinOf } from '../customers/customer';
 import { latitude, longitude, oneOf, optional, reason } from '../input/fields';
 import { refuse } from '../refusals';
 import { isCited, mayDelete } from './deleting';
-import { evidenceTags, evidenceTitle, mediaTypes, type Evidence } from './evidence';
+import { evidenceTags, evidenceTitle, mediaTypes } from './evidence';
 import { brokenLimit } from './limits';
-
-type NewEvidence = RecordRef &
-  Pick<Evidence, 'tag' | 'source' | 'mediaType' | 'sha256' | 'sizeBytes'> &
-  Partial<Pick<Evidence, 'durationSeconds' | 'lat' | 'lng'>>;
+import { evidenceFrom, type NewEvidence } from './new-evidence';
 
 /** Registers a photo or video by its hash. The bytes follow through the upload queue. */
 export const addEvidence = complaintCommand<NewEvidence>({
@@ -33,21 +29,10 @@ export const addEvidence = complaintCommand<NewEvidence>({
     const refusal = brokenLimit(input, complaint.evidence.length);
     if (refusal) return refusal;
 
-    const { kind, extension } = mediaTypes[input.mediaType];
-    const change = insert('evidence', {
-      ...input,
-      // Where the phone is now says nothing about where a gallery picture was taken.
-      ...pinOf(input.source === 'camera' ? input : {}),
-      kind,
-      durationSeconds: input.durationSeconds ?? null,
-      uploaderId: actor.id,
-      objectKey: `complaints/${complaint.id}/${input.id}.${extension}`,
-      uploadState: 'queued',
-      capturedAt: at,
-      receivedAt,
-    });
-    const detail = evidenceTitle({ tag: input.tag, kind });
-    return [{ action: 'addEvidence', detail, changes: [change] }];
+    const item = evidenceFrom({ input, authorId: actor.id, at, receivedAt });
+    return [
+      { action: 'addEvidence', detail: evidenceTitle(item), changes: [insert('evidence', item)] },
+    ];
   },
 });
 

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
+import { UploadSettings } from '../evidence/upload-settings';
 import { Fact, Group, Row } from '../kit/group';
 import { useIsDesk } from '../kit/theme';
 import { useCatalogue, useUser } from '../session/state';
@@ -39,6 +40,7 @@ export function MoreScreen(): ReactNode {
           onPress={() => router.push('/more/password')}
         />
       </Group>
+      {user.role !== 'admin' && <UploadSettings />}
       <SignOutButton beforehand={() => router.dismissTo('/')} />
     </Screen>
   );

@@ -1,13 +1,14 @@
-import { useAtomValue } from 'jotai';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../kit/button';
 import { Confirm } from '../kit/sheet';
-import { useClient, useSession } from '../session/context';
+import { useClient } from '../session/context';
+import { useUnsent } from '../sync/use-unsent';
 
 export function SignOutButton({ beforehand }: { beforehand?: () => void }): ReactNode {
   const client = useClient();
-  const unsent = useAtomValue(useSession().unsent).length;
+  const { pending, stuck } = useUnsent();
+  const unsent = pending.count + stuck.count;
   const [isAsking, setAsking] = useState(false);
 
   function signOut(): Promise<void> {

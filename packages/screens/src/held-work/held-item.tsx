@@ -1,5 +1,6 @@
 import type { HeldWorkDocument } from '@fsc/domain/held-work/document';
 import type { ReactNode } from 'react';
+import { HeldMedia } from '../evidence/held-media';
 import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
 import { Cell } from '../kit/group';
@@ -29,6 +30,7 @@ export function HeldItem({ work, source, onDismiss, children }: Props): ReactNod
         {onDismiss && <Button label="Dismiss" look="plain" tone="danger" onPress={onDismiss} />}
       </Inline>
       {words ? <Text selectable>{words}</Text> : null}
+      <HeldMedia work={work} />
       {work.obstacle ? <Banner text={`Could not be accepted: ${work.obstacle}`} /> : null}
       {children}
     </Cell>

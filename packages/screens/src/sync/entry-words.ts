@@ -1,6 +1,8 @@
 import type { OutboxEntry } from '@fsc/client/outbox/entry';
 import { actionLabels } from '@fsc/domain/audit/actions';
 import { statuses, statusLabels } from '@fsc/domain/complaints/complaint';
+import { evidenceTitle, mediaTypes } from '@fsc/domain/evidence/evidence';
+import { addsEvidence } from '@fsc/domain/evidence/new-evidence';
 
 /** The input fields that hold what a person typed. */
 const TYPED_FIELDS = [
@@ -22,7 +24,10 @@ const TYPED_FIELDS = [
   'note',
 ];
 
-export function titleOf({ name, input }: Pick<OutboxEntry, 'name' | 'input'>): string {
+export function titleOf(work: Pick<OutboxEntry, 'name' | 'input'>): string {
+  const { name, input } = work;
+  if (addsEvidence(work))
+    return evidenceTitle({ ...work.input, ...mediaTypes[work.input.mediaType] });
   const to = statuses.find((status) => 'to' in input && input.to === status);
   return to ? `Change to ${statusLabels[to]}` : actionLabels[name];
 }

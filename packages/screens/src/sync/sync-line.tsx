@@ -1,4 +1,3 @@
-import type { OutboxEntry } from '@fsc/client/outbox/entry';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -11,24 +10,24 @@ import { Tap } from '../kit/tap';
 import { useSession } from '../session/context';
 import { useIsOnline } from '../session/state';
 import { useTimes } from '../time/use-times';
+import { useUnsent } from './use-unsent';
 
 function summarise(
-  unsent: OutboxEntry[],
+  { pending, stuck }: ReturnType<typeof useUnsent>,
   isOnline: boolean,
   syncedAt: string,
 ): ComponentProps<typeof Badge> {
-  const stuck = unsent.filter(({ state }) => state !== 'pending').length;
-  if (stuck > 0) {
+  if (stuck.count > 0) {
     return {
-      label: `Needs attention (${stuck})`,
+      label: `Needs attention (${stuck.count})`,
       tone: 'danger',
       icon: TriangleAlert,
       solid: true,
     };
   }
-  if (unsent.length > 0) {
+  if (pending.count > 0) {
     const icon = isOnline ? CloudUpload : CloudOff;
-    return { label: `${unsent.length} pending sync`, tone: 'warning', icon };
+    return { label: `${pending.count} pending sync`, tone: 'warning', icon };
   }
   const label = `All sent ${syncedAt}`;
   return isOnline ? { label, tone: 'success', icon: CloudCheck } : { label, icon: CloudOff };
@@ -37,7 +36,7 @@ function summarise(
 /** The permanent line that says whether everything has reached the server. */
 export function SyncLine(): ReactNode {
   const session = useSession();
-  const unsent = useAtomValue(session.unsent);
+  const unsent = useUnsent();
   const syncedAt = useTimes().clock(useAtomValue(session.profile).serverTime);
   return (
     <Tap onPress={() => router.navigate('/sync')} style={{ alignItems: 'center' }}>

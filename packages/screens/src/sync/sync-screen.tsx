@@ -1,9 +1,9 @@
 import { sortPending } from '@fsc/client/outbox/entry';
-import { partition } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
+import { UploadSettings } from '../evidence/upload-settings';
 import { OwnHeldWork } from '../held-work/own-held-work';
 import { Button } from '../kit/button';
 import { Group, Row } from '../kit/group';
@@ -13,53 +13,72 @@ import { useIsOnline } from '../session/state';
 import { Screen } from '../shell/screen';
 import { useTimes } from '../time/use-times';
 import { UnsentEntry } from './unsent-entry';
+import { UnsentUpload } from './unsent-upload';
+import { useUnsent, type Pile } from './use-unsent';
 
 const PENDING_SHOWN = 50;
 
-export function SyncScreen(): ReactNode {
-  const session = useSession();
-  const unsent = useAtomValue(session.unsent);
-  const syncedAt = useTimes().moment(useAtomValue(session.profile).serverTime);
-  const [pending, stuck] = partition(unsent, ({ state }) => state === 'pending');
-  const { waiting } = sortPending(unsent);
+function Pending({ entries, uploads, count }: Pile): ReactNode {
+  const { waiting } = sortPending(useAtomValue(useSession().unsent));
   const whyPending = useIsOnline() ? 'Sending' : 'Waiting for a connection';
+  const shownEntries = entries.slice(0, PENDING_SHOWN);
+
+  return (
+    <Group title="Pending sync" note="These are saved on this device and send by themselves.">
+      {shownEntries.map((entry) => (
+        <UnsentEntry
+          key={entry.id}
+          entry={entry}
+          why={waiting.includes(entry) ? 'Waiting for an item that needs attention' : whyPending}
+        />
+      ))}
+      {uploads.slice(0, PENDING_SHOWN - shownEntries.length).map((upload) => (
+        <UnsentUpload key={upload.input.id} upload={upload} />
+      ))}
+      {count > PENDING_SHOWN && <Row title={`And ${count - PENDING_SHOWN} more`} />}
+    </Group>
+  );
+}
+
+function Stuck({ entries, uploads }: Pile): ReactNode {
+  return (
+    <Group title="Needs attention">
+      {entries.map((entry) => (
+        <UnsentEntry key={entry.id} entry={entry} />
+      ))}
+      {uploads.map((upload) => (
+        <UnsentUpload key={upload.input.id} upload={upload} />
+      ))}
+    </Group>
+  );
+}
+
+export function SyncScreen(): ReactNode {
+  const { profile, media, sync } = useSession();
+  const syncedAt = useTimes().moment(useAtomValue(profile).serverTime);
+  const { pending, stuck } = useUnsent();
+
+  function syncNow(): Promise<void> {
+    void media.send();
+    return sync();
+  }
 
   return (
     <Screen
       title="Sync"
       subtitle={`Last contact with the server: ${syncedAt}`}
-      footer={<Button label="Sync now" look="main" icon={RefreshCw} onPress={session.sync} />}
+      footer={<Button label="Sync now" look="main" icon={RefreshCw} onPress={syncNow} />}
     >
-      {unsent.length === 0 && (
+      {pending.count + stuck.count === 0 && (
         <EmptyState
           icon={CloudCheck}
           title="Nothing is waiting"
           text="All your work has reached the server."
         />
       )}
-      {stuck.length > 0 && (
-        <Group title="Needs attention">
-          {stuck.map((entry) => (
-            <UnsentEntry key={entry.id} entry={entry} />
-          ))}
-        </Group>
-      )}
-      {pending.length > 0 && (
-        <Group title="Pending sync" note="These are saved on this device and send by themselves.">
-          {pending.slice(0, PENDING_SHOWN).map((entry) => (
-            <UnsentEntry
-              key={entry.id}
-              entry={entry}
-              why={
-                waiting.includes(entry) ? 'Waiting for an item that needs attention' : whyPending
-              }
-            />
-          ))}
-          {pending.length > PENDING_SHOWN && (
-            <Row title={`And ${pending.length - PENDING_SHOWN} more`} />
-          )}
-        </Group>
-      )}
+      {stuck.count > 0 && <Stuck {...stuck} />}
+      {pending.count > 0 && <Pending {...pending} />}
+      {pending.uploads.some(({ kind }) => kind === 'video') && <UploadSettings />}
       <OwnHeldWork />
     </Screen>
   );
