@@ -17,7 +17,10 @@ export async function startMetro(): Promise<Metro> {
   const port = await getPort();
   const url = `http://localhost:${port}`;
   const cli = createRequire(webApp).resolve('expo/bin/cli');
-  const child = spawn(process.execPath, [cli, 'start', '--localhost', '--port', String(port)], {
+  // Expo calls Promise.withResolvers on every rebuild, and Node 20 lacks it.
+  const polyfill = createRequire(import.meta.url).resolve('core-js/es/promise/with-resolvers');
+  const args = ['--require', polyfill, cli, 'start', '--localhost', '--port', String(port)];
+  const child = spawn(process.execPath, args, {
     cwd: fileURLToPath(webApp),
     // Under CI=true, Expo would stop watching files.
     env: {
