@@ -1,3 +1,5 @@
+// Hermes has the other ES2023 array methods, but not this one.
+import 'core-js/es/array/to-sorted';
 import { start } from '@fsc/screens';
 import { alerts } from './alerts';
 import { captureView } from './capture-view';
