@@ -18,6 +18,7 @@ export function standInDevice(serverUrl: string) {
     alerts: standInAlerts(),
     captureView: outside.drawSignature,
     DateInput,
+    Map: null,
     downloads: { save: async () => {} },
     pickSpreadsheet: async () => undefined,
     links: { call: async () => {}, navigate: async () => {} },

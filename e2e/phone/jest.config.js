@@ -13,9 +13,11 @@ const compiledPackages = [
   '@scure',
   '@shopify/flash-list',
   'jotai',
+  'kdbush',
   'lucide-react-native',
   'nanoevents',
   'sonner-native',
+  'supercluster',
   'uuid',
 ];
 

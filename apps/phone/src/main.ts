@@ -7,6 +7,7 @@ import { DateInput } from './date-input';
 import { downloads } from './downloads';
 import { links } from './links';
 import { location } from './location';
+import { DeviceMap } from './map';
 import { media } from './media/media';
 import { platform } from './platform';
 import { print } from './print';
@@ -24,5 +25,6 @@ start({
   location,
   media,
   DateInput,
+  Map: DeviceMap,
   Scanner,
 });

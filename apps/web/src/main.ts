@@ -6,6 +6,7 @@ import { DateInput } from './date-input';
 import { downloads } from './downloads';
 import { links } from './links';
 import { location } from './location';
+import { DeviceMap } from './map/map';
 import { media } from './media/media';
 import { platform } from './platform';
 import { print } from './print';
@@ -23,5 +24,6 @@ start({
   location,
   media,
   DateInput,
+  Map: DeviceMap,
   Scanner,
 });

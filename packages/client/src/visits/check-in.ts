@@ -41,11 +41,11 @@ async function record(
   return refusal?.code === 'status-conflict' ? undefined : refusal;
 }
 
-/** Stores the time of the tap at once, and queues the check-in when `locate` has answered. */
+/** Stores the time of the tap at once, and queues the check-in once the wait for a fix is over. */
 export async function checkInNow(
   session: Session,
   tap: Tap,
-  locate: () => Promise<Position | null>,
+  fix: Promise<Position | null>,
 ): Promise<Refusal | undefined> {
   let arrival: Arrival = { ...tap, arrivedAt: session.now() };
 
@@ -58,7 +58,7 @@ export async function checkInNow(
     // With full storage the outbox makes room for the check-in itself, or says "not saved".
     .catch(noop);
 
-  return record(session, arrival, await locate());
+  return record(session, arrival, await fix);
 }
 
 /**

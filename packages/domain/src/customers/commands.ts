@@ -1,12 +1,13 @@
 import Joi from 'joi';
-import { isAdmin, mayManage, mayWorkOn } from '../access/permissions';
+import { isAdmin, mayManage } from '../access/permissions';
 import { update } from '../changes/change';
-import { command, type Context } from '../commands/command';
+import { command } from '../commands/command';
 import { handToRegion } from '../complaints/assignment';
 import { id } from '../input/fields';
 import { refuse } from '../refusals';
 import { pinOf, type Customer } from './customer';
 import { contactFields, regionId, wholePin } from './fields';
+import { worksForCustomerOf } from './permissions';
 
 interface CustomerEdits extends Partial<Pick<Customer, keyof typeof contactFields>> {
   customerId: string;
@@ -15,10 +16,6 @@ interface CustomerEdits extends Partial<Pick<Customer, keyof typeof contactField
    * customer after one typed in offline turned out to exist already.
    */
   complaintId?: string;
-}
-
-function worksForCustomer({ actor, complaint }: Context): boolean {
-  return complaint !== undefined && complaint.status !== 'Closed' && mayWorkOn(actor, complaint);
 }
 
 export const editCustomer = command<CustomerEdits>({
@@ -30,7 +27,9 @@ export const editCustomer = command<CustomerEdits>({
   allow(context) {
     const customer = context.customer ?? context.site?.customer;
     if (!customer) return false;
-    return mayManage(context.actor, customer) || worksForCustomer(context);
+    return (
+      mayManage(context.actor, customer) || worksForCustomerOf(context.actor, context.complaint)
+    );
   },
   decide({ site, customer = site?.customer }, { name, phone, address, lat, lng }) {
     if (!customer) return refuse('not-permitted');

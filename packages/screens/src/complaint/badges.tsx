@@ -9,7 +9,7 @@ import type { Tone } from '../kit/theme';
 import { formatDuration } from '../time/format';
 import { useTimes } from '../time/use-times';
 
-const statusTones: Record<Status, Tone> = {
+export const statusTones: Record<Status, Tone> = {
   Open: 'accent',
   InProgress: 'active',
   Resolved: 'success',

@@ -1,18 +1,22 @@
 import { ticketLabel } from '@fsc/domain/complaints/complaint';
 import { siteOf } from '@fsc/domain/complaints/document';
+import { nextStepFor } from '@fsc/domain/complaints/next-step';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Inline } from '../kit/layout';
 import { Tabs } from '../kit/tabs';
+import { useUser } from '../session/state';
 import { Screen } from '../shell/screen';
 import { TransitionButtons } from '../status/transition-buttons';
 import { SyncMark } from '../sync/sync-mark';
 import { DueBadge, PriorityBadge, StatusBadge } from './badges';
 import { useComplaint } from './context';
+import { NextStepButton } from './next-step-button';
 import { complaintTabs } from './tabs';
 
 export function DetailScreen(): ReactNode {
   const complaint = useComplaint();
+  const nextStep = nextStepFor(useUser(), complaint);
   const { tab } = useLocalSearchParams<{ tab?: string }>();
   const { key, Content } = complaintTabs.find((each) => each.key === tab) ?? complaintTabs[0];
 
@@ -22,6 +26,7 @@ export function DetailScreen(): ReactNode {
       subtitle={siteOf(complaint).customer.name}
       back="phone"
       actions={<TransitionButtons />}
+      footer={nextStep && <NextStepButton step={nextStep} />}
       scrollKey={key}
       header={
         <>

@@ -2,6 +2,7 @@ import { isAdmin } from '@fsc/domain/access/permissions';
 import type { ReactNode } from 'react';
 import { useRegionOptions } from '../catalogues/options';
 import { PickerField, TextField } from '../forms/fields';
+import { AddressFields } from '../places/address-fields';
 import { useUser } from '../session/state';
 
 interface Props {
@@ -18,7 +19,7 @@ export function CustomerFields({ prefix = '', withRegion }: Props): ReactNode {
     <>
       <TextField name={`${prefix}name`} label="Customer name" autoCapitalize="words" />
       <TextField name={`${prefix}phone`} label="Phone" inputMode="tel" />
-      <TextField name={`${prefix}address`} label="Address" autoCapitalize="words" />
+      <AddressFields prefix={prefix} />
       {withRegion && isAdmin(user) && (
         <PickerField name={`${prefix}regionId`} label="Region" options={regions} />
       )}

@@ -5,6 +5,7 @@ import type { DateInputProps } from './date-input';
 import type { Downloads } from './downloads';
 import type { Links } from './links';
 import type { DeviceLocation } from './location';
+import type { DeviceMapProps } from './map';
 import type { DeviceMedia } from './media';
 import type { ScannerProps } from './scanner';
 import type { Print } from './print';
@@ -23,5 +24,7 @@ export interface Device {
   location: DeviceLocation;
   media: DeviceMedia;
   DateInput: ComponentType<DateInputProps>;
+  /** Null on a device that cannot show one. Screens then give coordinates. */
+  Map: ComponentType<DeviceMapProps> | null;
   Scanner: ComponentType<ScannerProps>;
 }

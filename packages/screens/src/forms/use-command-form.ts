@@ -12,6 +12,10 @@ interface Options<Name extends CommandName> {
   defaults: Values;
   /** Adds ids and the like to the values. An edit sends `edits`, the fields that were changed. */
   toInput: (values: Values, edits: Values) => Typed<Name>;
+  /** Turns a refused input back into values, where the two differ in shape. */
+  toValues?: (input: Values) => Values;
+  /** True when the input is about a record that is not cached, so that it cannot be queued. */
+  needsServer?: (input: Typed<Name>) => boolean;
   /** By default the form goes back to where it was opened. */
   onSaved?: (values: Values) => unknown;
 }
@@ -34,10 +38,14 @@ export function useCommandForm<Name extends CommandName>(name: Name, options: Op
 
   return useDraftedForm({
     draft,
-    defaults: { ...options.defaults, ...refused?.input },
+    defaults: {
+      ...options.defaults,
+      ...(refused && (options.toValues?.(refused.input) ?? refused.input)),
+    },
     send(values, edits) {
       const input = options.toInput(values, { ...refused?.input, ...edits });
-      if (!refused) return session.submit(name, input);
+      const save = options.needsServer?.(input) ? session.send : session.submit;
+      if (!refused) return save(name, input);
       const kept = Object.entries(refused.input).filter(([field]) => KEPT_BY_CORRECTION.has(field));
       return session.correct(refused, { ...input, ...Object.fromEntries(kept) });
     },

@@ -19,6 +19,9 @@ const light = {
   successTint: '#D8F3E0',
   active: '#5A2BB8',
   activeTint: '#ECE3FE',
+  /** A map that has no tiles. */
+  land: '#EFF2E9',
+  town: '#DFE4D3',
   /** Text on any of the strong colours above. */
   onFill: '#FFFFFF',
 };
@@ -45,6 +48,8 @@ const dark: Colours = {
   successTint: '#103A20',
   active: '#C9B1FF',
   activeTint: '#31205A',
+  land: '#232826',
+  town: '#323935',
   onFill: '#0B0C10',
 };
 

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { ClaimAdvice } from '../claims/claim-advice';
 import { HeldWorkSection } from '../held-work/held-work-section';
 import { ReportButton } from '../report/report-button';
+import { MoveComplaintRow } from '../units/move-complaint';
 import { ComplaintSection } from './complaint-section';
+import { HistorySection } from './history-section';
 import { SiteSections } from './site-sections';
 
 export function OverviewTab(): ReactNode {
@@ -12,7 +14,10 @@ export function OverviewTab(): ReactNode {
       <ClaimAdvice />
       <ComplaintSection />
       <ReportButton />
-      <SiteSections />
+      <SiteSections>
+        <MoveComplaintRow />
+      </SiteSections>
+      <HistorySection />
     </>
   );
 }

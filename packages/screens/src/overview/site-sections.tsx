@@ -1,23 +1,24 @@
 import { siteOf } from '@fsc/domain/complaints/document';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useComplaint } from '../complaint/context';
-import { Fact, Group, Row } from '../kit/group';
-import { useCatalogue } from '../session/state';
-import { formatDay } from '../time/format';
+import { CustomerFacts } from '../customers/customer-facts';
+import { Group, Row } from '../kit/group';
+import { UnitRow, WarrantyFacts } from '../units/unit-facts';
 
-export function SiteSections(): ReactNode {
+/** The complaint's customer and product. Its children are further rows about the product. */
+export function SiteSections({ children }: { children?: ReactNode }): ReactNode {
   const { customer, unit } = siteOf(useComplaint());
-  const model = useCatalogue('models').get(unit.modelId);
   return (
     <>
       <Group title="Customer">
-        <Row title={customer.name} detail={customer.address} />
-        <Fact label="Phone" value={customer.phone} />
+        <Row title={customer.name} onPress={() => router.push(`/customers/${customer.id}`)} />
+        <CustomerFacts customer={customer} />
       </Group>
       <Group title="Product">
-        <Row title={model?.name ?? 'Unit'} detail={unit.serialNo} />
-        <Fact label="Installed" value={formatDay(unit.installDate)} />
-        <Fact label="Warranty ends" value={formatDay(unit.warrantyEnd)} />
+        <UnitRow unit={unit} />
+        <WarrantyFacts unit={unit} />
+        {children}
       </Group>
     </>
   );

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CircleEllipsis from 'lucide-react-native/icons/circle-ellipsis';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { Glyph } from '../kit/icon';
@@ -21,6 +22,7 @@ export interface Destination {
 const destinations: Destination[] = [
   { path: '/', label: 'Complaints', icon: ClipboardList, inTabBar: true },
   { path: '/notifications', label: 'Notifications', icon: Bell, inTabBar: true },
+  { path: '/map', label: 'Map', icon: MapIcon, roles: ['supervisor', 'admin'] },
   { path: '/claims', label: 'Claims', icon: ShieldCheck, roles: ['supervisor', 'admin'] },
   { path: '/dashboard', label: 'Dashboard', icon: ChartColumn, roles: ['supervisor', 'admin'] },
   { path: '/admin', label: 'Admin', icon: Settings, roles: ['admin'] },

@@ -12,12 +12,14 @@ import { useClient } from '../session/context';
 import { SessionProvider } from '../session/provider';
 import { useUser } from '../session/state';
 import { useSyncToasts } from '../sync/use-sync-toasts';
+import { useInterruptedCheckIns } from '../visits/use-check-in';
 import { Frame } from './frame';
 
 function App(): ReactNode {
   const backgroundColor = useColours().ground;
   useAlerts();
   useSyncToasts();
+  useInterruptedCheckIns();
   return (
     <Frame>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />

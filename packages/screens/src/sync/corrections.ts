@@ -1,6 +1,7 @@
 import type { OutboxEntry } from '@fsc/client/outbox/entry';
 import type { CommandName } from '@fsc/domain/commands/registry';
 import { partForms } from '../parts/corrections';
+import { visitAndSiteForms } from '../visits/corrections';
 
 /** The form that makes each command. A command with none can only be retried or discarded. */
 const forms: Partial<Record<CommandName, (entry: OutboxEntry) => string>> = {
@@ -8,6 +9,7 @@ const forms: Partial<Record<CommandName, (entry: OutboxEntry) => string>> = {
   assignComplaint: ({ complaintId }) => `/complaints/${complaintId}/assign`,
   addWorkLog: ({ complaintId }) => `/complaints/${complaintId}/log`,
   ...partForms,
+  ...visitAndSiteForms,
 };
 
 export function correctionPathOf(entry: OutboxEntry): string | undefined {

@@ -1,0 +1,50 @@
+import type { DeviceMapProps } from '@fsc/screens/device/map';
+import 'leaflet/dist/leaflet.css';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import type { LeafletMap, MapEvents } from './leaflet-map';
+import './map.css';
+
+const loadLeaflet = (): Promise<typeof import('./leaflet-map')> => import('./leaflet-map');
+
+/** Without its code the map stays blank, and the screen around it still works. */
+const stayBlank = (): void => {};
+
+// Fetched soon after the start, so that it is there when the signal goes.
+addEventListener('load', () => void loadLeaflet().catch(stayBlank));
+
+export function DeviceMap(props: DeviceMapProps): ReactNode {
+  const { label, pins, frame, isStill, tileUrl, gazetteer, colours } = props;
+  const element = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<LeafletMap>();
+  const use = isStill ? 'still' : props.onPlace && 'placing';
+
+  const onPinPress = useEffectEvent<MapEvents['onPinPress']>((id) => props.onPinPress?.(id));
+  const onPlace = useEffectEvent<MapEvents['onPlace']>((position) => props.onPlace?.(position));
+  const onViewChange = useEffectEvent<MapEvents['onViewChange']>((view) =>
+    props.onViewChange?.(view),
+  );
+
+  useEffect(() => {
+    const closing = new AbortController();
+    void loadLeaflet().then(({ openMap }) => {
+      if (closing.signal.aborted || !element.current) return;
+      const opened = openMap(element.current, use ?? 'browsing', {
+        onPinPress: (id) => onPinPress(id),
+        onPlace: (position) => onPlace(position),
+        onViewChange: (view) => onViewChange(view),
+      });
+      closing.signal.addEventListener('abort', opened.close);
+      setMap(opened);
+    }, stayBlank);
+    return () => closing.abort();
+  }, [use]);
+
+  useEffect(
+    () => map?.setLook({ tileUrl, gazetteer, colours }),
+    [map, tileUrl, gazetteer, colours],
+  );
+  useEffect(() => map?.setFrame(frame), [map, frame]);
+  useEffect(() => map?.setPins(pins), [map, pins]);
+
+  return <div ref={element} role={isStill ? 'img' : 'group'} aria-label={label} className="map" />;
+}

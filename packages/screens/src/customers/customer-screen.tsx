@@ -1,0 +1,65 @@
+import { isAdmin, mayManage } from '@fsc/domain/access/permissions';
+import { worksForCustomerOf } from '@fsc/domain/customers/permissions';
+import { router } from 'expo-router';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import type { HistoryProps } from '../history/for-history';
+import { HistoryGroup } from '../history/history-group';
+import { PartialNotice } from '../history/partial-notice';
+import { ShowMore } from '../history/show-more';
+import { Button } from '../kit/button';
+import { Fact, Group, Row } from '../kit/group';
+import { useCatalogue, useUser } from '../session/state';
+import { Screen } from '../shell/screen';
+import { SyncMark } from '../sync/sync-mark';
+import { UnitRow } from '../units/unit-facts';
+import { CustomerFacts } from './customer-facts';
+
+export function CustomerScreen({
+  customer,
+  units,
+  complaints,
+  cached,
+  isPartial,
+}: HistoryProps): ReactNode {
+  const user = useUser();
+  const region = useCatalogue('regions').get(customer.regionId);
+  const mayEdit = mayManage(user, customer) || cached.some((job) => worksForCustomerOf(user, job));
+  const open = (form: string) => (): void => router.push(`/customers/${customer.id}/${form}`);
+
+  return (
+    <Screen
+      title={customer.name}
+      subtitle="Customer"
+      actions={
+        <>
+          <SyncMark id={customer.id} />
+          {mayEdit && <Button label="Edit" icon={Pencil} onPress={open('edit')} />}
+        </>
+      }
+    >
+      {isPartial && <PartialNotice />}
+      <Group>
+        <CustomerFacts customer={customer} />
+        {region && <Fact label="Region" value={region.name} />}
+        {isAdmin(user) && (
+          <Row
+            title="Move to another region"
+            icon={ArrowRightLeft}
+            colour="accent"
+            onPress={open('move')}
+          />
+        )}
+      </Group>
+      <Group title="Products">
+        <ShowMore items={units}>{(unit) => <UnitRow key={unit.id} unit={unit} />}</ShowMore>
+      </Group>
+      <HistoryGroup
+        records={complaints}
+        units={units}
+        whenEmpty="No complaints from this customer"
+      />
+    </Screen>
+  );
+}

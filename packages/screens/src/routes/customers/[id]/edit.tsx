@@ -1,0 +1,4 @@
+import { EditCustomerScreen } from '../../../customers/edit-customer-screen';
+import { forHistory } from '../../../history/for-history';
+
+export default forHistory('customers', EditCustomerScreen);

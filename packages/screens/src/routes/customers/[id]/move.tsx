@@ -1,0 +1,4 @@
+import { MoveCustomerScreen } from '../../../customers/move-customer-screen';
+import { forHistory } from '../../../history/for-history';
+
+export default forHistory('customers', MoveCustomerScreen);

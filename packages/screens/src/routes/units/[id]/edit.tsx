@@ -1,0 +1,4 @@
+import { forHistory } from '../../../history/for-history';
+import { EditUnitScreen } from '../../../units/edit-unit-screen';
+
+export default forHistory('units', EditUnitScreen);
