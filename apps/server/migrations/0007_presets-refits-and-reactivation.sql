@@ -27,7 +27,8 @@ from (values
 -- A copy of the limit that a reading was judged by, so editing a preset rewrites no result.
 alter table work_logs add column test_limit jsonb;
 
-alter table replacements add column refitted boolean not null default false;
+-- The unit's former serials before the swap, which a void puts back.
+alter table replacements add column former_serials text[] not null default '{}';
 
 create function end_sessions() returns trigger language plpgsql as $$
 begin

@@ -140,7 +140,7 @@ export const columns: { [Name in Table]: Record<keyof Rows[Name], Kind> } = {
     evidenceIds: plain,
     underWarranty: plain,
     warrantyEnd: plain,
-    refitted: plain,
+    formerSerials: plain,
     voidReason: plain,
     createdBy: plain,
     createdAt: time,

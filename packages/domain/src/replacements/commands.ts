@@ -51,7 +51,7 @@ export const recordReplacement = complaintCommand<Swap>({
         ...input,
         underWarranty: isUnderWarranty(unit, at, context.timeZone),
         warrantyEnd: unit.warrantyEnd,
-        refitted: unit.formerSerials.includes(input.newSerial),
+        formerSerials: unit.formerSerials,
         voidReason: null,
         createdBy: actor.id,
         createdAt: at,
@@ -78,16 +78,12 @@ export const voidReplacement = complaintCommand<RecordRef & { reason: string }>(
     if (swap?.id !== input.id) return refuse('swap-not-latest');
     if (siteBySerial || requestBySerial) return refuse('serial-in-use');
 
-    // The voided serial is a former serial only if the unit really had it before this swap.
-    const formerSerials = unit.formerSerials
-      .filter((former) => former !== swap.oldSerial)
-      .concat(swap.refitted ? [swap.newSerial] : []);
     const stock = complaint.partRequests.findLast(
       ({ status, assignedSerial }) => status === 'installed' && assignedSerial === swap.newSerial,
     );
     const changes = [
       update('replacements', swap, { voidReason: input.reason }),
-      update('units', unit, { serialNo: swap.oldSerial, formerSerials }),
+      update('units', unit, { serialNo: swap.oldSerial, formerSerials: swap.formerSerials }),
       ...(stock ? [update('partRequests', stock, { status: 'approved' })] : []),
     ];
     return [{ action: 'voidReplacement', detail: input.reason, changes }];

@@ -11,8 +11,8 @@ export interface Replacement {
   /** Decided once, from `createdAt` and the `warrantyEnd` that the unit had then. */
   underWarranty: boolean;
   warrantyEnd: string;
-  /** The unit has had the new serial before. */
-  refitted: boolean;
+  /** The unit's former serials before the swap, which a void puts back. */
+  formerSerials: string[];
   /** Why a supervisor undid the swap. */
   voidReason: string | null;
   createdBy: string;
@@ -31,7 +31,9 @@ export function voidableSwap(complaint: {
   unit: ProductUnit;
 }): Replacement | undefined {
   const swap = complaint.replacements.findLast(isStanding);
-  return swap?.newSerial === complaint.unit.serialNo ? swap : undefined;
+  const { serialNo, formerSerials } = complaint.unit;
+  const isLatestChange = swap?.newSerial === serialNo && swap.oldSerial === formerSerials.at(-1);
+  return isLatestChange ? swap : undefined;
 }
 
 /** What a swap may cite. A photo that is still queued counts: its hash is already on record. */
