@@ -1,0 +1,100 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { changesSomething, type Change } from '@fsc/domain/changes/change';
+import type { Step } from '@fsc/domain/changes/step';
+import { isRefusal, refuse, type Refusal } from '@fsc/domain/refusals';
+import { columnsOf } from '@fsc/domain/transfers/columns';
+import { kindLabels, type ImportKind } from '@fsc/domain/transfers/kinds';
+import type { DateOrder } from '@fsc/domain/transfers/options';
+import type { ImportReport, RowOutcome } from '@fsc/domain/transfers/report';
+import { chunk, compact, isEqual } from 'es-toolkit';
+import { keyOf } from './cells';
+import type { SheetRow } from './files/sheet';
+import { addFaults, addRow, describeEdits, emptyReport } from './findings';
+import type { Importer, RowPlan } from './kinds/importer';
+import { rowReader, type ReadRow } from './row-reader';
+import type { Table } from './table';
+
+/** Small enough that other requests wait only a moment for the batch in hand. */
+const BATCH_ROWS = 250;
+
+interface Planning {
+  kind: ImportKind;
+  table: Table;
+  importer: Importer;
+  timeZone: string;
+  dateOrder?: DateOrder;
+  onChecked: (rows: number) => void;
+}
+
+export interface Batch {
+  step: Step;
+  /** How many of the file's rows are dealt with once this is saved. */
+  done: number;
+}
+
+export interface Plan {
+  report: ImportReport;
+  batches: Batch[];
+}
+
+function outcomeOf(kind: ImportKind, changes: Change[]): RowOutcome {
+  if (changes.some(({ table, before }) => table === kind && !before)) return 'created';
+  return changes.length > 0 ? 'updated' : 'unchanged';
+}
+
+/** Checks every row and works out what it changes. Nothing is written. */
+export async function planImport(planning: Planning): Promise<Plan> {
+  const { kind, table, importer, onChecked } = planning;
+  const columns = columnsOf[kind];
+  const [keyColumn] = columns;
+  const read = rowReader({ ...planning, columns, schema: importer.schema });
+  const report = emptyReport(table);
+  const firstWithKey = new Map<string, SheetRow>();
+
+  function keyIn({ cells, fields }: ReadRow<object>): string {
+    return { ...cells, ...fields }[keyColumn.name] ?? '';
+  }
+
+  function planRepeat(row: ReadRow<object>, first: SheetRow): RowPlan | Refusal {
+    if (importer.skipsRepeats && isEqual(row.fields, read(first).fields)) {
+      return { changes: [], isSkipped: true, note: `Repeats row ${first.number}` };
+    }
+    const message = `Row ${first.number} has the same ${keyColumn.label.toLowerCase()}`;
+    return { ...refuse('invalid-input'), fields: { [keyColumn.name]: message } };
+  }
+
+  function planRow(source: SheetRow, row: ReadRow<object>): Change[] {
+    const key = keyIn(row);
+    const first = firstWithKey.get(keyOf(key));
+    if (key && !first) firstWithKey.set(keyOf(key), source);
+
+    const plan = first ? planRepeat(row, first) : row.fields && importer.plan(row.fields);
+    if (!plan || !row.fields || isRefusal(plan)) {
+      const refused = plan && isRefusal(plan) ? plan.fields : {};
+      addFaults(report, { ...row, faults: { ...refused, ...row.faults } });
+      return [];
+    }
+
+    const changes = plan.changes.filter(changesSomething);
+    const edits = changes.flatMap((change) => describeEdits(kind, importer, change));
+    const note = compact([...edits, plan.note]).join('; ') || undefined;
+    const outcome = plan.isSkipped ? 'skipped' : outcomeOf(kind, changes);
+    addRow(report, { row: row.number, key, outcome, note });
+    return changes;
+  }
+
+  const batches: Batch[] = [];
+  let done = 0;
+  for (const sources of chunk(table.rows, BATCH_ROWS)) {
+    await letOthersRun();
+    const rows = sources.map((source) => ({ source, row: read(source) }));
+    await importer.lookUp?.(compact(rows.map(({ row }) => row.fields)));
+    const changes = rows.flatMap(({ source, row }) => planRow(source, row));
+
+    done += sources.length;
+    const detail = `${kindLabels[kind]}, rows ${sources[0]?.number}–${sources.at(-1)?.number}`;
+    if (changes.length > 0) batches.push({ step: { action: 'importRows', detail, changes }, done });
+    onChecked(done);
+  }
+  return { report, batches };
+}

@@ -1,0 +1,74 @@
+import { validate } from '@fsc/domain/input/validate';
+import type { Column } from '@fsc/domain/transfers/columns';
+import type { DateOrder } from '@fsc/domain/transfers/options';
+import type Joi from 'joi';
+import { damageTo, valueOfCell } from './cells';
+import { AMBIGUOUS, dateReader, type ReadDate } from './dates';
+import type { SheetRow } from './files/sheet';
+import type { Table } from './table';
+
+/** The key in `faults` for what is wrong with a row as a whole. */
+export const WHOLE_ROW = '';
+
+export const ASK_DATE_ORDER =
+  'The column does not show whether the day or the month comes first. Choose the date order';
+
+const TOTALS = /^(grand |sub ?)?totals?:?$/i;
+
+export interface ReadRow<Fields> {
+  number: number;
+  cells: Record<string, string>;
+  /** The checked values of a row that has no faults. */
+  fields?: Fields;
+  /** What is wrong, by column. */
+  faults: Record<string, string>;
+}
+
+interface Reading<Fields> {
+  table: Table;
+  columns: Column[];
+  schema: Joi.ObjectSchema<Fields>;
+  timeZone: string;
+  dateOrder?: DateOrder;
+}
+
+function faultOfRow(table: Table, row: SheetRow): string | undefined {
+  if (table.isShifted(row)) {
+    return 'The row has more cells than the header. Put quotes around text that holds the separator';
+  }
+  const isTotals = row === table.rows.at(-1) && TOTALS.test(row.cells.find(Boolean) ?? '');
+  return isTotals ? 'This is a row of totals. Delete it' : undefined;
+}
+
+/** Turns a table's rows into the fields that the domain's rules accept. */
+export function rowReader<Fields>(reading: Reading<Fields>): (row: SheetRow) => ReadRow<Fields> {
+  const { table, columns, schema, timeZone, dateOrder } = reading;
+
+  const dateReaders = new Map<Column, ReadDate>();
+  for (const column of columns.filter(({ type }) => type === 'date')) {
+    const cells = table.rows.map((row) => table.cell(row, column));
+    dateReaders.set(column, dateReader(cells, timeZone, dateOrder));
+  }
+
+  return (row) => {
+    const read: ReadRow<Fields> = { number: row.number, cells: {}, faults: {} };
+    const rowFault = faultOfRow(table, row);
+    if (rowFault) return { ...read, faults: { [WHOLE_ROW]: rowFault } };
+
+    const input: Record<string, string> = {};
+    for (const column of columns) {
+      const value = valueOfCell(table.cell(row, column), column);
+      if (value === '') continue;
+
+      const day = dateReaders.get(column)?.(value);
+      const fault = day === AMBIGUOUS ? ASK_DATE_ORDER : damageTo(value, column);
+      if (fault) read.faults[column.name] = fault;
+      read.cells[column.name] = value;
+      input[column.name] = typeof day === 'string' ? day : value;
+    }
+
+    const { value, refusal } = validate(schema, input);
+    if (Object.keys(read.faults).length === 0) read.fields = value;
+    return { ...read, faults: { ...refusal?.fields, ...read.faults } };
+  };
+}
