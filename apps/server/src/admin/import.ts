@@ -44,7 +44,9 @@ function printReport(report: ImportReport): void {
   print(`${summaryOf(report)}.`);
 
   if (missingColumns[0]) {
-    print(`Add, for example, --column ${missingColumns[0]}=HEADING or --value ${missingColumns[0]}=TEXT.`);
+    print(
+      `Add, for example, --column ${missingColumns[0]}=HEADING or --value ${missingColumns[0]}=TEXT.`,
+    );
   }
   if (report.needsDateOrder) print('Add --date-order dmy or --date-order mdy.');
   if (passwords.length > 0) {

@@ -21,7 +21,18 @@ const WITH_ZONE = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
 const TIME_OF_DAY = /[ T]\d{1,2}:\d\d(:\d\d(\.\d+)?)?( ?[ap]m)?$/i;
 const LONGEST_DATE = 50;
 
-const PLAIN_PATTERNS = ['yyyy M d', 'yyyyMMdd', 'd MMMM yy', 'd MMMM yyyy', 'MMMM d yy', 'MMMM d yyyy', 'yyyy MMMM d', 'EEEE d MMMM yyyy', 'EEEE MMMM d yyyy', 'dMMMyyyy'];
+const PLAIN_PATTERNS = [
+  'yyyy M d',
+  'yyyyMMdd',
+  'd MMMM yy',
+  'd MMMM yyyy',
+  'MMMM d yy',
+  'MMMM d yyyy',
+  'yyyy MMMM d',
+  'EEEE d MMMM yyyy',
+  'EEEE MMMM d yyyy',
+  'dMMMyyyy',
+];
 const ORDERED_PATTERNS: Record<DateOrder, string[]> = {
   dmy: ['d M yy', 'd M yyyy'],
   mdy: ['M d yy', 'M d yyyy'],

@@ -78,7 +78,10 @@ async function checkAndSave(
 }
 
 /** The one import, behind the admin screen, the command line and the API. It saves all or nothing. */
-export async function importFile(services: Services, request: ImportRequest): Promise<ImportReport> {
+export async function importFile(
+  services: Services,
+  request: ImportRequest,
+): Promise<ImportReport> {
   const { kind, file, options, onProgress } = request;
   await turn.acquire();
   try {

@@ -5,7 +5,14 @@ import { compact, isEqual } from 'es-toolkit';
 import { keyOf } from './cells';
 import { readSheets } from './files/read';
 import { unreadable, type Sheet, type SheetRow } from './files/sheet';
-import { countRecognised, findHeader, headingsLike, headingsOf, rateHeader, type Heading } from './header';
+import {
+  countRecognised,
+  findHeader,
+  headingsLike,
+  headingsOf,
+  rateHeader,
+  type Heading,
+} from './header';
 
 /** A file's rows of data, and where each column is found in them. */
 export interface Table {
@@ -65,7 +72,10 @@ function matchColumns(columns: Column[], headings: Heading[], options: ImportOpt
     } else if (wanted) {
       unmatched.set(name, `No column has the heading "${wanted}"`);
     } else if (!isOptional && !values[name]) {
-      unmatched.set(name, `${label} is missing. Match a column to it, or give one value for every row`);
+      unmatched.set(
+        name,
+        `${label} is missing. Match a column to it, or give one value for every row`,
+      );
     }
   }
   return { sources, unmatched };

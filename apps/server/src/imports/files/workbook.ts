@@ -63,7 +63,11 @@ async function readStrings(readXml: ReadXml, path: string): Promise<string[]> {
   return strings;
 }
 
-async function readStyles(readXml: ReadXml, path: string, epochShift: number): Promise<ShowNumber[]> {
+async function readStyles(
+  readXml: ReadXml,
+  path: string,
+  epochShift: number,
+): Promise<ShowNumber[]> {
   const patterns = new Map<number, string | undefined>();
   const styles: ShowNumber[] = [];
   await readXml(path, {

@@ -56,7 +56,8 @@ export async function readXlsx(file: Buffer, addRow: AddRow): Promise<Sheet[]> {
     const readXml = await openXmlArchive(file);
     const workbook = await readWorkbook(readXml);
     const sheets: Sheet[] = [];
-    for (const part of workbook.sheets) sheets.push(await readSheet(readXml, workbook, part, addRow));
+    for (const part of workbook.sheets)
+      sheets.push(await readSheet(readXml, workbook, part, addRow));
     return sheets;
   } catch (error) {
     throw error instanceof RefusalError ? error : new RefusalError('unreadable-file');

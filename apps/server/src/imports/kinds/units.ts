@@ -117,7 +117,10 @@ export async function unitImporter(tx: Queryable, now: Instant): Promise<Importe
     }),
     named: models,
     async lookUp(rows) {
-      uses = await usesOf(tx, rows.map(({ serialNo }) => serialNo));
+      uses = await usesOf(
+        tx,
+        rows.map(({ serialNo }) => serialNo),
+      );
       await owners.lookUp(rows.filter(({ serialNo }) => !uses.has(serialNo)));
     },
     plan: (row) => contradictionIn(row) ?? planUnit(owners, row, uses.get(row.serialNo)),
