@@ -11,5 +11,10 @@ export default defineConfig({
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  use: { launchOptions: chromiumOptions(), screenshot: 'only-on-failure', actionTimeout: 20_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    screenshot: 'only-on-failure',
+    serviceWorkers: 'block',
+    actionTimeout: 20_000,
+  },
 });

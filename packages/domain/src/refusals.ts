@@ -37,6 +37,19 @@ const catalogue = {
   'unknown-model': [400, 'Choose a model from the catalogue'],
   'unknown-part': [400, 'Choose a part from the catalogue'],
 
+  'unreadable-file': [
+    400,
+    'This file cannot be read. Save it as CSV or as .xlsx, with no password',
+  ],
+  'import-too-large': [413, 'A file can hold up to 50 MB. Split it, or delete what is not needed'],
+  'import-refused': [422, 'Nothing was imported'],
+  'import-interrupted': [
+    503,
+    'The connection was lost. Check the file again to see if it was saved',
+  ],
+  'role-required': [400, 'A new user needs a role: technician, supervisor or admin'],
+  'half-a-pin': [400, 'Give both latitude and longitude, or neither'],
+
   'unknown-serial': [400, 'No unit has this serial'],
   'serial-in-use': [409, 'Serial already in use'],
   'warranty-before-install': [400, 'Warranty cannot end before the install date'],

@@ -15,7 +15,7 @@ export const newestFirst = sql`order by c.created_at desc, c.id desc`;
 /** One row more than a page, which shows whether another page follows. */
 export const newestPage = sql`${newestFirst} limit ${pageSize} + 1`;
 
-const cursor = sql`(extract(epoch from c.created_at) * 1000000)::bigint || '_' || c.id`;
+export const cursor = sql`(extract(epoch from c.created_at) * 1000000)::bigint || '_' || c.id`;
 
 export function afterCursor(after: string): Sql {
   const [microseconds, id] = after.split('_');

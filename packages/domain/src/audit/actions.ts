@@ -39,6 +39,7 @@ export const actionLabels = {
   changePassword: 'Password changed',
   resetPassword: 'Password reset',
   signOutEverywhere: 'Signed out everywhere',
+  importRows: 'Rows imported',
   saveRegion: 'Region saved',
   saveModel: 'Product model saved',
   savePart: 'Part saved',

@@ -61,7 +61,10 @@ export async function readCsv(file: Buffer, rate: RateRows, addRow: AddRow): Pro
   const parser = parse({
     ...lenient,
     delimiter,
-    on_record: (cells, { records }) => void addRow(sheet, { number: records, cells }),
+    on_record(cells, { records }) {
+      addRow(sheet, { number: records, cells });
+      return null;
+    },
   });
   await pipeline(inChunks(text), parser.resume()).catch((error: unknown) => {
     if (!(error instanceof CsvError)) throw error;
