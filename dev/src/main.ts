@@ -7,6 +7,7 @@ import closeWithGrace from 'close-with-grace';
 import { openFrontDoor } from './front-door';
 import { startMetro } from './metro';
 import { accounts, SAMPLE_PASSWORD } from './sample/accounts';
+import { addHistory } from './sample/history/add-history';
 import { prepareSample } from './sample/prepare';
 import { noteSampleSettings, sampleEnvironment } from './settings';
 
@@ -24,7 +25,7 @@ function welcome(address: string): string {
 
 await runEntryPoint(async () => {
   const settings = readSettings(sampleEnvironment());
-  await prepareSample(settings);
+  await prepareSample(settings, addHistory);
   await noteSampleSettings();
 
   const services = await openServices(settings, { log: createLog('warn') });

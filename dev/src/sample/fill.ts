@@ -39,10 +39,14 @@ async function addCatalogues(services: Services): Promise<void> {
   }
 }
 
+/** Adds whatever happened before the sample's own complaints. */
+export type AddPast = (services: Services) => Promise<void>;
+
 /** Builds the sample organisation in an empty database, through the real commands. */
-export async function fillSample(services: Services): Promise<void> {
+export async function fillSample(services: Services, addPast?: AddPast): Promise<void> {
   await addPeople(services);
   await addCatalogues(services);
+  await addPast?.(services);
   for (const [name, { work, ...report }] of Object.entries<Story>(stories)) {
     const job = await logComplaint(services, name, report);
     await work?.(job);

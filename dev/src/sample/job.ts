@@ -2,10 +2,12 @@ import { hash, randomUUID } from 'node:crypto';
 import type { RecordRef } from '@fsc/domain/commands/command';
 import type { InputOf } from '@fsc/domain/commands/registry';
 import type { Complaint, Status } from '@fsc/domain/complaints/complaint';
+import type { SiteChoice } from '@fsc/domain/complaints/site-choice';
 import type { EvidenceTag } from '@fsc/domain/evidence/evidence';
 import { addHours, dayOf } from '@fsc/domain/time/calendar';
 import { receivePiece } from '@fsc/server/media/receive';
 import type { Services } from '@fsc/server/services';
+import { memoize, once } from 'es-toolkit';
 import type { Username } from './accounts';
 import { act } from './act';
 import type { parts } from './catalogues';
@@ -26,14 +28,18 @@ export interface Job {
   planVisit: (hoursFromNow: number, nextAction: string) => Promise<void>;
   arrive: () => Promise<void>;
   leave: (outcome: string) => Promise<void>;
+  comeBack: () => Promise<void>;
   log: (entry: Omit<InputOf<'addWorkLog'>, keyof RecordRef>) => Promise<void>;
   photo: (tag: EvidenceTag) => Promise<string>;
   requestPart: (code: keyof typeof parts, reason: string) => Promise<RecordRef>;
   fitPart: (request: RecordRef) => Promise<void>;
-  swap: (newSerial: string) => Promise<void>;
+  swap: (newSerial: string) => Promise<RecordRef>;
   resolve: (resolution: string) => Promise<void>;
   close: () => Promise<void>;
 }
+
+const inverterPhoto = memoize(drawInverter);
+const signature = once(drawSignature);
 
 async function addPhoto(
   services: Services,
@@ -41,21 +47,30 @@ async function addPhoto(
   ref: RecordRef,
   tag: EvidenceTag,
 ): Promise<void> {
-  const bytes = await drawInverter(tag !== 'defect');
+  const bytes = await inverterPhoto(tag !== 'defect');
   const sha256 = hash('sha256', bytes);
   const file = { ...ref, mediaType: 'image/jpeg', sha256, sizeBytes: bytes.length } as const;
   await act(services, by, 'addEvidence', { ...file, tag, source: 'camera' });
   await receivePiece(services, file, { start: 0, end: bytes.length, bytes: [bytes] });
 }
 
-export async function logComplaint(services: Services, name: string, report: Report): Promise<Job> {
+export function logComplaint(services: Services, name: string, report: Report): Promise<Job> {
+  const today = dayOf(services.clock.now(), services.settings.organisation.timeZone);
+  return logComplaintAt(services, name, report, siteChoice(report.serialNo, today));
+}
+
+export async function logComplaintAt(
+  services: Services,
+  name: string,
+  report: Omit<Report, 'serialNo'>,
+  site: Required<SiteChoice>,
+): Promise<Job> {
   const { hoursAgo, supervisor = 'supervisor', assignee, ...fields } = report;
   const worker = assignee ?? supervisor;
   const complaintId = sampleId('complaint', name);
   const now = services.clock.now();
-  const site = siteChoice(report.serialNo, dayOf(now, services.settings.organisation.timeZone));
   const newRef = (): RecordRef => ({ id: randomUUID(), complaintId });
-  const visit = newRef();
+  let visit = newRef();
   let time = addHours(now, -hoursAgo);
 
   function later(): Services {
@@ -66,6 +81,12 @@ export async function logComplaint(services: Services, name: string, report: Rep
 
   function move(by: Username, from: Status, to: Status): Promise<void> {
     return act(later(), by, 'changeStatus', { complaintId, from, to });
+  }
+
+  function checkIn(): Promise<void> {
+    const { lat, lng } = site.customer;
+    visit = newRef();
+    return act(later(), worker, 'checkIn', { ...visit, lat, lng });
   }
 
   const assigneeId = assignee && sampleId('user', assignee);
@@ -87,11 +108,11 @@ export async function logComplaint(services: Services, name: string, report: Rep
         nextAction,
       }),
     async arrive() {
-      const { lat, lng } = site.customer;
-      await act(later(), worker, 'checkIn', { ...visit, lat, lng });
+      await checkIn();
       await move(worker, 'Open', 'InProgress');
     },
     leave: (outcome) => act(later(), worker, 'checkOut', { ...visit, outcome }),
+    comeBack: checkIn,
     log: (entry) => act(later(), worker, 'addWorkLog', { ...newRef(), ...entry }),
     async photo(tag) {
       const ref = newRef();
@@ -114,15 +135,17 @@ export async function logComplaint(services: Services, name: string, report: Rep
     },
     async swap(newSerial) {
       const evidenceIds = [await job.photo('replacement')];
-      const swap = { ...newRef(), oldSerial: report.serialNo, newSerial, evidenceIds };
+      const ref = newRef();
+      const swap = { ...ref, oldSerial: site.serialNo, newSerial, evidenceIds };
       await act(later(), worker, 'recordReplacement', swap);
+      return ref;
     },
     async resolve(text) {
       await job.log({ type: 'resolution', text });
       await act(later(), worker, 'recordSignOff', {
         ...newRef(),
         customerName: site.customer.name,
-        signaturePng: await drawSignature(),
+        signaturePng: await signature(),
         summary: `Reported: ${report.description}\nWork done: ${text}`,
       });
       await move(worker, 'InProgress', 'Resolved');

@@ -4,7 +4,7 @@ import type { Settings } from '@fsc/server/settings';
 import { SetupError } from '@fsc/server/setup-error';
 import sql from 'sql-template-tag';
 import { createDatabaseIfMissing, dropDatabase } from '../databases';
-import { fillSample } from './fill';
+import { fillSample, type AddPast } from './fill';
 
 type Contents = 'empty' | 'sample' | 'half a sample' | 'real';
 
@@ -25,7 +25,7 @@ function contentsOf(databaseUrl: string): Promise<Contents> {
 }
 
 /** Makes sure that the database exists and holds the sample organisation. */
-export async function prepareSample(settings: Settings): Promise<void> {
+export async function prepareSample(settings: Settings, addPast?: AddPast): Promise<void> {
   await createDatabaseIfMissing(settings.databaseUrl);
   const contents = await contentsOf(settings.databaseUrl);
   if (contents === 'sample') return;
@@ -36,13 +36,13 @@ export async function prepareSample(settings: Settings): Promise<void> {
   }
   if (contents === 'half a sample') {
     await dropDatabase(settings.databaseUrl);
-    return prepareSample(settings);
+    return prepareSample(settings, addPast);
   }
 
   const services = await openServices(settings, { log: createLog('warn') });
   try {
     await services.db.rows(sql`insert into sample_marker (filled) values (false)`);
-    await fillSample(services);
+    await fillSample(services, addPast);
     await services.db.rows(sql`update sample_marker set filled = true`);
   } finally {
     await closeServices(services);
