@@ -20,6 +20,7 @@ export function standInDevice(serverUrl: string) {
     DateInput,
     Map: null,
     downloads: { save: async () => {} },
+    print: jest.fn(async () => {}),
     pickSpreadsheet: async () => undefined,
     links: { call: async () => {}, navigate: async () => {} },
     location: { isAllowed: async () => false, currentPosition: () => Promise.reject() },

@@ -12,12 +12,11 @@ export const print: Print = async ({ html, title }) => {
     document.body.append(frame);
   });
 
+  frame.contentWindow?.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
+
   // "Save as PDF" names the file after the outer page.
   const ownTitle = document.title;
   document.title = title;
-  frame.contentWindow?.addEventListener('afterprint', () => {
-    document.title = ownTitle;
-    setTimeout(() => frame.remove());
-  });
   frame.contentWindow?.print();
+  document.title = ownTitle;
 };

@@ -5,8 +5,8 @@ import { aside, facts, flag, section, typed } from './blocks';
 import { html, type Content, type Html } from './html';
 import { when, type ReportSource } from './source';
 
-/** Each row is its own block, since print engines break a wrapping grid through its pictures. */
-const PHOTOS_PER_ROW = 4;
+/** Beyond this the pictures are set smaller, so that all 30 fit on one page. */
+const MOST_AT_FULL_SIZE = 16;
 
 function frame(picture: string | undefined, description: string, otherwise: Content): Html {
   return picture
@@ -24,7 +24,7 @@ function figure(source: ReportSource, item: Evidence, number: number): Html {
   return html`<figure>
     ${frame(source.pictures.get(item.id), caption, inPlaceOfPicture(item))}
     <figcaption>
-      <b>${caption}</b>${item.source === 'gallery' && ' · from gallery'}
+      <b>${caption}</b>${item.source === 'gallery' && ' · gallery'}
       ${aside(when(source, item.capturedAt))}
     </figcaption>
   </figure>`;
@@ -32,7 +32,11 @@ function figure(source: ReportSource, item: Evidence, number: number): Html {
 
 export function photosSection(source: ReportSource): Content {
   const figures = source.complaint.evidence.map((item, index) => figure(source, item, index + 1));
-  const rows = chunk(figures, PHOTOS_PER_ROW).map((row) => html`<div class="photos">${row}</div>`);
+  const across = figures.length > MOST_AT_FULL_SIZE ? 5 : 4;
+  // Each row is its own block, since print engines break a wrapping grid through its pictures.
+  const rows = chunk(figures, across).map(
+    (row) => html`<div class="photos across-${across}">${row}</div>`,
+  );
   return rows.length > 0 && section('Photos and videos', rows);
 }
 

@@ -33,6 +33,7 @@ export function reportStyles(ticket: string): Html {
         sans-serif;
       color: #111216;
       background: white;
+      padding-right: 1pt;
       overflow-wrap: anywhere;
     }
     @media screen {
@@ -137,11 +138,18 @@ export function reportStyles(ticket: string): Html {
       object-fit: contain;
       text-align: center;
     }
+    .across-5 figure {
+      width: 18.4%;
+      font-size: 7.5pt;
+    }
+    .across-5 .frame {
+      height: 71pt;
+    }
     .pair > .frame {
       flex: none;
-      width: 150pt;
-      height: 75pt;
-      margin-top: 3pt;
+      width: 140pt;
+      height: 58pt;
+      border: none;
     }
     footer {
       margin-top: 12pt;

@@ -1,10 +1,9 @@
 import type { ClaimStatus } from '@fsc/domain/claims/claim';
 import type { ClaimCard, ClaimFilters, ClaimPage } from '@fsc/domain/claims/queue';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { compact, sortBy, uniqBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
-import { Badge } from '../kit/badge';
 import { Button } from '../kit/button';
 import { Group, Row } from '../kit/group';
 import { EmptyState } from '../kit/states';
@@ -24,13 +23,12 @@ function ClaimRow({ claim }: { claim: ClaimCard }): ReactNode {
   const lines = [
     `${claim.oldSerial} · swapped ${date(claim.swappedAt)}`,
     `${claim.ticketNo} · ${claim.customerName}`,
-    ...(claim.reference ? [`Reference ${claim.reference}`] : []),
+    compact([claim.reference, claim.unitReturned && 'Unit sent back']).join(' · '),
   ];
   return (
     <Row
       title={claim.modelName}
-      detail={lines.join('\n')}
-      trailing={claim.unitReturned && <Badge label="Sent back" tone="success" />}
+      detail={compact(lines).join('\n')}
       onPress={() => router.push(`/claims/${claim.id}`)}
     />
   );

@@ -15,7 +15,6 @@ import { optionsFrom } from '../kit/choice';
 import { Inline } from '../kit/layout';
 import { Picker } from '../kit/picker';
 import { Sheet } from '../kit/sheet';
-import { space } from '../kit/theme';
 import { NotReadYet } from '../session/not-read-yet';
 import { useUser } from '../session/state';
 import { useServerRead } from '../session/use-server-read';
@@ -30,7 +29,7 @@ import { TrendChart } from './trend-chart';
 /** Side by side while each has room, and one under another on a phone. */
 function Across({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Inline wrap style={styles.across}>
+    <Inline wrap gap="xl" style={styles.across}>
       {Children.map(children, (child) => (
         <View style={styles.card}>{child}</View>
       ))}
@@ -118,6 +117,6 @@ export function DashboardScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  across: { alignItems: 'flex-start', rowGap: space.xl, columnGap: space.l },
+  across: { alignItems: 'flex-start' },
   card: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
 });

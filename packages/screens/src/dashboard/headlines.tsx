@@ -5,14 +5,7 @@ import { Cell, Group } from '../kit/group';
 import { Detail, Text } from '../kit/text';
 import type { Tone } from '../kit/theme';
 import { BarRow } from './bar-row';
-import {
-  counted,
-  formatNumber,
-  openedIn,
-  resolvedIn,
-  showComplaints,
-  type ChartProps,
-} from './figures';
+import { formatNumber, openedIn, resolvedIn, showComplaints, type ChartProps } from './figures';
 
 const NO_FIGURE = '–';
 
@@ -20,7 +13,7 @@ function Headline({ figure, basis }: { figure: string; basis: string }): ReactNo
   return (
     <Cell gap="xs">
       <Text kind="title">{figure}</Text>
-      <Detail>{basis}</Detail>
+      <Detail>{figure === NO_FIGURE ? 'None in this period' : basis}</Detail>
     </Cell>
   );
 }
@@ -104,7 +97,7 @@ export function SpeedCard({ dashboard }: ChartProps): ReactNode {
     <Group title="Median time to resolve">
       <Headline
         figure={formatHours(medianHoursToResolve)}
-        basis={`over ${counted(resolved, 'complaint')}`}
+        basis={`of ${formatNumber(resolved)} resolved`}
       />
       <BarRow
         label="Opened"

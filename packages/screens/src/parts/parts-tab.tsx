@@ -4,6 +4,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { ClaimAdvice } from '../claims/claim-advice';
 import { useComplaint, useMay } from '../complaint/context';
 import { Button } from '../kit/button';
 import { Group } from '../kit/group';
@@ -52,6 +53,7 @@ export function PartsTab(): ReactNode {
   }
   return (
     <>
+      <ClaimAdvice />
       <AddButtons />
       {partRequests.length > 0 && (
         <Group title="Part requests">
