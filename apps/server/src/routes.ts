@@ -12,6 +12,7 @@ export { liveRoutes } from './live/routes';
 export { mediaRoutes } from './media/routes';
 export { uploadRoutes } from './media/upload-routes';
 export { notificationRoutes } from './notifications/routes';
+export { openApiRoutes } from './openapi/routes';
 export { mapRoutes } from './places/routes';
 export { searchRoutes } from './search/routes';
 export { siteRoutes } from './sites/routes';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Group, Row } from '../kit/group';
+import { transfersSection } from '../transfers/transfers-screen';
 import type { Section } from './admin-list';
 import { listSections, ruleSections } from './catalogues';
 import { usersSection } from './users-screen';
@@ -26,6 +27,7 @@ export function AdminMenu(): ReactNode {
     <>
       <Sections title="Organisation" sections={[usersSection, ...ruleSections]} />
       <Sections title="Catalogues" sections={listSections} />
+      <Sections title="Spreadsheets" sections={[transfersSection]} />
     </>
   );
 }

@@ -6,31 +6,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { report } from '../forms/report';
 import { Badge } from '../kit/badge';
 import { Button } from '../kit/button';
-import { Column, Inline } from '../kit/layout';
-import { Text } from '../kit/text';
-import { radius, useColours } from '../kit/theme';
+import { Inline } from '../kit/layout';
+import { ProgressBar } from '../kit/progress-bar';
 import { useSession } from '../session/context';
 import { useSyncMark } from '../session/state';
 import { SyncMark } from '../sync/sync-mark';
-
-function ProgressBar({ fraction }: { fraction: number }): ReactNode {
-  const { active, activeTint } = useColours();
-  const percent = Math.floor(fraction * 100);
-  return (
-    <Column gap="none" role="progressbar" aria-label="Uploading" aria-valuenow={percent} grow>
-      <Text kind="caption" colour="active">
-        Uploading {percent}%
-      </Text>
-      <View style={[styles.bar, { backgroundColor: activeTint }]}>
-        <View style={[styles.bar, { backgroundColor: active, width: `${percent}%` }]} />
-      </View>
-    </Column>
-  );
-}
 
 /** How an upload from this device is going. It belongs in an `Inline`. */
 export function UploadProgress({ upload: { input, state } }: { upload: UploadStatus }): ReactNode {
@@ -40,7 +23,9 @@ export function UploadProgress({ upload: { input, state } }: { upload: UploadSta
   if (mark === 'attention') return <SyncMark id={input.id} />;
   if (state === 'failed') return <Badge label="Failed" tone="danger" icon={TriangleAlert} />;
   if (state === 'waiting-for-wifi') return <Badge label="Waiting for Wi-Fi" tone="warning" />;
-  if (progress?.id === input.id) return <ProgressBar fraction={progress.fraction} />;
+  if (progress?.id === input.id) {
+    return <ProgressBar label="Uploading" fraction={progress.fraction} />;
+  }
   return <Badge label="Queued" tone="warning" icon={CloudUpload} />;
 }
 
@@ -63,7 +48,3 @@ export function UploadState({ item }: { item: Evidence }): ReactNode {
     </Inline>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { height: 6, borderRadius: radius.capsule },
-});

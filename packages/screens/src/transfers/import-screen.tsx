@@ -6,8 +6,10 @@ import { ConnectionNotice } from '../admin/connection-notice';
 import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
 import { Cell, Group } from '../kit/group';
+import { Inline } from '../kit/layout';
 import { ProgressBar } from '../kit/progress-bar';
 import { Loading } from '../kit/states';
+import { Detail } from '../kit/text';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { Screen } from '../shell/screen';
 import { useGoBack } from '../shell/use-go-back';
@@ -45,7 +47,14 @@ function Working({ progress }: { progress: Progress }): ReactNode {
   return (
     <Group>
       <Cell>
-        <ProgressBar label={describeProgress(progress)} fraction={done / total} />
+        <Inline>
+          <ProgressBar
+            label="Import"
+            caption={describeProgress(progress)}
+            fraction={done / total}
+          />
+        </Inline>
+        <Detail>Keep this screen open.</Detail>
       </Cell>
     </Group>
   );

@@ -6,6 +6,7 @@ import type { ImportReport, Progress } from '@fsc/domain/transfers/report';
 import { useState } from 'react';
 import { useDevice } from '../device/context';
 import { useSession } from '../session/context';
+import { sendImport } from './send-import';
 
 /** Read once, so that what is imported is what was checked, even if the file is edited meanwhile. */
 interface ChosenFile {
