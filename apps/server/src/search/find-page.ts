@@ -1,6 +1,6 @@
 import { scopeOf } from '@fsc/domain/access/scope';
 import type { Person } from '@fsc/domain/accounts/user';
-import { filterParams, type ComplaintFilters, type PageQuery } from '@fsc/domain/search/filters';
+import { filterQuery, type ComplaintFilters, type PageQuery } from '@fsc/domain/search/filters';
 import { termOf, type Term } from '@fsc/domain/search/term';
 import { invariant } from 'es-toolkit';
 import sql, { type Sql } from 'sql-template-tag';
@@ -21,7 +21,7 @@ const NEWEST_ROWS_SCANNED = 2000;
 const TRIGRAM_LENGTH = 3;
 
 function hasAny(filters: ComplaintFilters): boolean {
-  return Object.keys(filterParams(filters)).length > 0;
+  return filterQuery(filters) !== '';
 }
 
 /** One person, customer or unit has few enough complaints to try a term on each. */

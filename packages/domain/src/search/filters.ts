@@ -2,6 +2,7 @@ import Joi from 'joi';
 import { statuses, type Complaint, type Status } from '../complaints/complaint';
 import type { ComplaintCard } from '../complaints/document';
 import { day, id, isId, oneOf, saying } from '../input/fields';
+import { validate } from '../input/validate';
 import { addDays, startOfDay, type Day, type Instant } from '../time/calendar';
 import { queues, type Queue } from './queues';
 import { LONGEST_QUERY } from './term';
@@ -24,6 +25,28 @@ export interface ComplaintFilters {
   visitTo?: Day;
   resolvedFrom?: Day;
   resolvedTo?: Day;
+}
+
+export const dateKinds = ['created', 'visit', 'resolved'] as const;
+export type DateKind = (typeof dateKinds)[number];
+
+export const dateLabels: Record<DateKind, string> = {
+  created: 'Created',
+  visit: 'Visit',
+  resolved: 'Resolved',
+};
+
+function firstDay(kind: DateKind): Joi.StringSchema {
+  return day(`${dateLabels[kind]} from`);
+}
+
+function lastDay(kind: DateKind): Joi.StringSchema {
+  const label = dateLabels[kind];
+  return day(`${label} to`)
+    .custom((to: Day, helpers) =>
+      to < helpers.state.ancestors[0][`${kind}From`] ? helpers.error('date.min') : to,
+    )
+    .messages({ 'date.min': `${label} to cannot be before ${label} from` });
 }
 
 const statusList = Joi.string()
@@ -51,12 +74,12 @@ const filterFields: Record<keyof ComplaintFilters, Joi.AnySchema> = {
   unitId: id(),
   slaBreached: saying('slaBreached must be true or false', Joi.boolean()),
   firstTimeFix: saying('firstTimeFix must be true or false', Joi.boolean()),
-  createdFrom: day('Created from'),
-  createdTo: day('Created to'),
-  visitFrom: day('Visit from'),
-  visitTo: day('Visit to'),
-  resolvedFrom: day('Resolved from'),
-  resolvedTo: day('Resolved to'),
+  createdFrom: firstDay('created'),
+  createdTo: lastDay('created'),
+  visitFrom: firstDay('visit'),
+  visitTo: lastDay('visit'),
+  resolvedFrom: firstDay('resolved'),
+  resolvedTo: lastDay('resolved'),
 };
 
 /** A parameter that is left blank filters nothing. */
@@ -73,8 +96,20 @@ export function filterParams(filters: ComplaintFilters): Record<string, string> 
   return Object.fromEntries(params.filter(([, value]) => value.trim() !== ''));
 }
 
-export const dateKinds = ['created', 'visit', 'resolved'] as const;
-export type DateKind = (typeof dateKinds)[number];
+/** The filters as a query string, which is the same for the same filters and empty for none. */
+export function filterQuery(filters: ComplaintFilters): string {
+  const params = new URLSearchParams(filterParams(filters));
+  params.sort();
+  return params.toString();
+}
+
+/** The filters among an address's parameters. One that was mistyped there is left out. */
+export function filtersIn(params: Record<string, unknown>): ComplaintFilters {
+  const filters = Object.keys(filterFields)
+    .filter((name) => params[name] !== undefined)
+    .map((name) => validate(complaintFilters, { [name]: params[name] }).value);
+  return Object.assign({}, ...filters);
+}
 
 /** From `start` up to, but not including, `end`. */
 export interface Period {

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { captionOf, useComplaint } from '../complaint/context';
-import { ChoiceField, Fields } from '../forms/fields';
+import { Fields } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
 import { useCommandForm } from '../forms/use-command-form';
-import { useAssignees } from './use-assignees';
+import { AssigneeField } from './assignee-field';
 
 export function AssignScreen(): ReactNode {
   const complaint = useComplaint();
-  const assignees = useAssignees(complaint.regionId);
   const form = useCommandForm('assignComplaint', {
     defaults: { assigneeId: complaint.assigneeId },
     toInput: (values) => ({ ...values, complaintId: complaint.id }),
@@ -21,7 +20,7 @@ export function AssignScreen(): ReactNode {
       saveLabel="Assign complaint"
     >
       <Fields>
-        <ChoiceField name="assigneeId" label="Assignee" options={assignees} />
+        <AssigneeField regionId={complaint.regionId} />
       </Fields>
     </FormScreen>
   );

@@ -1,20 +1,29 @@
 import { categoryLabels, ticketLabel } from '@fsc/domain/complaints/complaint';
-import type { ComplaintCard } from '@fsc/domain/complaints/document';
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { cardFields, type ComplaintCard } from '@fsc/domain/complaints/document';
+import { isEqual, pick } from 'es-toolkit';
+import { usePathname } from 'expo-router';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { memo, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type HostInstance } from 'react-native';
 import { DueBadge, PriorityBadge, StatusBadge } from '../complaint/badges';
-import { Column, Inline } from '../kit/layout';
+import { ContactButtons } from '../customers/contact-buttons';
+import { Icon } from '../kit/icon';
+import { Inline } from '../kit/layout';
 import { Tap } from '../kit/tap';
 import { Detail, Text } from '../kit/text';
-import { radius, space, useColours } from '../kit/theme';
+import { radius, size, space, useColours } from '../kit/theme';
 import { useCatalogue, useUser } from '../session/state';
 import { SyncMark } from '../sync/sync-mark';
 import { useTimes } from '../time/use-times';
 
 interface Props {
   complaint: ComplaintCard;
-  isSelected: boolean;
-  onOpen: (id: string) => void;
+  /** Set while several complaints are being chosen, which makes the card a checkbox. */
+  isChecked?: boolean;
+  onPress: (id: string) => void;
+  /** Receives the card while its complaint is the open one. */
+  openCardRef: Ref<HostInstance>;
 }
 
 function WhoAndWhen({ complaint }: Pick<Props, 'complaint'>): ReactNode {
@@ -24,49 +33,100 @@ function WhoAndWhen({ complaint }: Pick<Props, 'complaint'>): ReactNode {
   const assignee = useCatalogue('people').get(assigneeId ?? '');
 
   const when = resolvedAt ? `Resolved: ${moment(resolvedAt)}` : `Due: ${moment(dueAt)}`;
-  const who = assigneeId ? assignee?.name : 'Waiting for assignment';
+  const name = assignee?.active === false ? `${assignee.name} (deactivated)` : assignee?.name;
+  const who = assigneeId ? name : 'Waiting for assignment';
   return <Detail>{who && !isMine ? `${when} · ${who}` : when}</Detail>;
 }
 
-export const Card = memo(function Card({ complaint, isSelected, onOpen }: Props): ReactNode {
+/** Only this outline follows the address, so opening a complaint redraws no card's contents. */
+function Outline(props: Props & { children: ReactNode }): ReactNode {
+  const { complaint, isChecked, onPress, openCardRef, children } = props;
   const { surface, accent } = useColours();
-  const model = useCatalogue('models').get(complaint.unit.modelId);
-
+  const isOpen = usePathname().includes(complaint.id);
+  const isChoice = isChecked !== undefined;
+  const borderColor = (isChecked ?? isOpen) ? accent : surface;
   return (
-    <View
-      style={[
-        styles.card,
-        { backgroundColor: surface, borderColor: isSelected ? accent : surface },
-      ]}
+    <Tap
+      ref={isOpen ? openCardRef : undefined}
+      role={isChoice ? 'checkbox' : 'button'}
+      aria-checked={isChecked}
+      aria-current={isOpen}
+      disabled={isChoice && complaint.status === 'Closed'}
+      onPress={() => onPress(complaint.id)}
+      style={[styles.outline, { backgroundColor: surface, borderColor }]}
     >
-      <Tap aria-current={isSelected} onPress={() => onOpen(complaint.id)} style={styles.summary}>
-        <Inline>
-          <Text kind="label" colour="neutral" style={styles.ticket}>
-            {ticketLabel(complaint)}
-          </Text>
-          <PriorityBadge priority={complaint.priority} />
-          <StatusBadge status={complaint.status} />
-        </Inline>
-        <Column gap="none">
-          <Text kind="heading" numberOfLines={2}>
-            {complaint.customer.name}
-          </Text>
-          <Text kind="detail" numberOfLines={2}>
-            {categoryLabels[complaint.category]} · {model?.name}
-          </Text>
-        </Column>
-        <Inline wrap>
-          <DueBadge complaint={complaint} />
-          <WhoAndWhen complaint={complaint} />
-          <SyncMark id={complaint.id} />
-        </Inline>
-      </Tap>
-    </View>
+      {children}
+    </Tap>
   );
-});
+}
+
+/** Replaying the outbox renews every complaint with unsent work, so cards compare what they show. */
+function shownBy({ complaint, isChecked, onPress }: Props): object {
+  return { isChecked, onPress, ...pick(complaint, [...cardFields, 'customer', 'unit']) };
+}
+
+export const Card = memo(
+  function Card(props: Props): ReactNode {
+    const { complaint, isChecked } = props;
+    const model = useCatalogue('models').get(complaint.unit.modelId);
+
+    return (
+      <View style={styles.card}>
+        <Outline {...props}>
+          <Inline>
+            {isChecked !== undefined && (
+              <Icon glyph={isChecked ? SquareCheck : Square} colour="accent" />
+            )}
+            <Text kind="label" colour="neutral" style={styles.ticket}>
+              {ticketLabel(complaint)}
+            </Text>
+            <PriorityBadge priority={complaint.priority} />
+            <StatusBadge status={complaint.status} />
+          </Inline>
+          <View>
+            <Text kind="heading" numberOfLines={2}>
+              {complaint.customer.name}
+            </Text>
+            <Text kind="detail" numberOfLines={2}>
+              {categoryLabels[complaint.category]} · {model?.name}
+            </Text>
+          </View>
+          <View style={styles.foot}>
+            <Inline wrap gap="xs">
+              <DueBadge complaint={complaint} />
+              <SyncMark id={complaint.id} />
+            </Inline>
+            <WhoAndWhen complaint={complaint} />
+          </View>
+        </Outline>
+        {isChecked === undefined && (
+          <View style={styles.contact}>
+            <ContactButtons customer={complaint.customer} look="icons" />
+          </View>
+        )}
+      </View>
+    );
+  },
+  (before, after) => isEqual(shownBy(before), shownBy(after)),
+);
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.group, borderWidth: 2, marginBottom: space.s },
-  summary: { gap: space.xs, paddingHorizontal: 14, paddingVertical: space.m },
+  card: { marginBottom: space.s },
+  outline: {
+    gap: space.xs,
+    paddingHorizontal: space.m,
+    paddingVertical: 10,
+    borderWidth: 2,
+    borderRadius: radius.group,
+    outlineOffset: -2,
+  },
   ticket: { flex: 1 },
+  // Call and Navigate lie over this corner, since a button cannot hold other buttons.
+  foot: {
+    gap: 2,
+    justifyContent: 'center',
+    minHeight: size.target,
+    paddingRight: 2 * (size.target + space.s),
+  },
+  contact: { position: 'absolute', right: space.m, bottom: space.m },
 });

@@ -1,83 +1,128 @@
-import type { ComplaintCard } from '@fsc/domain/complaints/document';
-import { FlashList } from '@shopify/flash-list';
-import { orderBy } from 'es-toolkit';
-import { router, usePathname } from 'expo-router';
-import { useAtomValue } from 'jotai';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { filterQuery, type ComplaintFilters } from '@fsc/domain/search/filters';
+import { xor } from 'es-toolkit';
+import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
+import { View, type HostInstance } from 'react-native';
+import { BulkAssign } from '../assign/bulk-assign';
 import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
-import { EmptyState, Loading } from '../kit/states';
-import { space } from '../kit/theme';
-import { useSession } from '../session/context';
+import { Inline } from '../kit/layout';
+import { useIsDesk } from '../kit/theme';
+import { QueueTiles } from '../queues/queue-tiles';
+import { useRunsDesk } from '../queues/use-queues';
 import { useIsOnline } from '../session/state';
 import { Screen } from '../shell/screen';
+import { ListAddress, type Opener } from './address';
 import { Card } from './card';
+import { CardList } from './card-list';
+import { FilterChips } from './filter-chips';
+import { ListEnd } from './list-end';
+import { SearchBar } from './search-bar';
+import { SkipLink } from './skip-link';
+import { useCards } from './use-cards';
 
-function openComplaint(id: string): void {
-  router.dismissTo('/');
-  router.push(`/complaints/${id}`);
-}
-
-function logComplaint(): void {
-  router.push('/complaints/new');
-}
-
-/** Work in hand by deadline, then what awaits review, then the closed, latest first. */
-function inWorkingOrder(complaints: ComplaintCard[]): ComplaintCard[] {
-  return orderBy(
-    complaints,
-    [({ closedAt }) => closedAt ?? 'unclosed', ({ resolvedAt }) => resolvedAt ?? '', 'dueAt'],
-    ['desc', 'asc', 'asc'],
-  );
-}
-
-function NoComplaints(): ReactNode {
-  const hasCache = useAtomValue(useSession().hasCache);
-  if (useIsOnline() && !hasCache) return <Loading label="Fetching your complaints" />;
-  return (
-    <EmptyState
-      icon={ClipboardList}
-      title="No complaints yet"
-      text="Jobs appear here as soon as they are logged or assigned to you."
-    >
-      <Button label="New complaint" look="main" icon={Plus} onPress={logComplaint} />
-    </EmptyState>
-  );
-}
-
-export function ComplaintList(): ReactNode {
-  const { complaints } = useAtomValue(useSession().view);
-  const cards = useMemo(() => inWorkingOrder([...complaints.values()]), [complaints]);
-  const pathname = usePathname();
+export const ComplaintList = memo(function ComplaintList(): ReactNode {
+  const [filters, setFilters] = useState<ComplaintFilters>({});
+  const [checkedIds, setCheckedIds] = useState<string[]>();
+  const list = useCards(filters);
+  const { cards } = list;
+  const query = filterQuery(filters);
   const isOnline = useIsOnline();
+  const isDesk = useIsDesk();
+  const runsDesk = useRunsDesk();
+
+  const address = useRef<Opener>(null);
+  const openCard = useRef<HostInstance>(null);
+  const listStart = useRef<HostInstance>(null);
+  // The pane comes next in the page, so from here Tab enters it without passing every card.
+  const listEnd = useRef<HostInstance>(null);
+
+  const toggle = useCallback((id: string) => setCheckedIds((ids = []) => xor(ids, [id])), []);
+  const open = useCallback((id: string) => {
+    address.current?.open(id);
+    listEnd.current?.focus();
+  }, []);
+
+  function logComplaint(): void {
+    router.push('/complaints/new');
+    listEnd.current?.focus();
+  }
+
+  const actions = (cards.length > 0 || query !== '') && (
+    <>
+      {runsDesk && (
+        <Button
+          label="Select several"
+          icon={ListChecks}
+          iconOnly
+          onPress={() => setCheckedIds([])}
+        />
+      )}
+      <Button label="New complaint" look="filled" icon={Plus} iconOnly onPress={logComplaint} />
+    </>
+  );
+  const stopChoosing = (): void => setCheckedIds(undefined);
+  const offline = `Offline. ${query ? 'Searching only' : 'Showing'} what is saved on this device.`;
 
   return (
-    <Screen
-      title="Complaints"
-      back="never"
-      scroll="none"
-      actions={
-        cards.length > 0 && (
-          <Button label="New complaint" look="filled" icon={Plus} iconOnly onPress={logComplaint} />
-        )
-      }
-      header={
-        !isOnline && <Banner icon={WifiOff} text="Offline. Showing what is saved on this device." />
-      }
-    >
-      <FlashList
-        data={cards}
-        keyExtractor={({ id }) => id}
-        contentContainerStyle={{ paddingVertical: space.m }}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={NoComplaints}
-        renderItem={({ item }) => (
-          <Card complaint={item} isSelected={pathname.includes(item.id)} onOpen={openComplaint} />
-        )}
+    <>
+      <ListAddress ref={address} filters={filters} onChange={setFilters} />
+      {isDesk && <View ref={listStart} tabIndex={-1} />}
+      <SkipLink label="Skip the list" onPress={() => listEnd.current?.focus()} />
+      <Screen
+        title="Complaints"
+        back="never"
+        scroll="none"
+        actions={checkedIds ? <Button label="Done" onPress={stopChoosing} /> : actions}
+        header={
+          <>
+            {!isOnline && <Banner icon={WifiOff} text={offline} />}
+            {checkedIds ? (
+              <BulkAssign cards={cards} checkedIds={checkedIds} onCheck={setCheckedIds} />
+            ) : (
+              <SearchBar filters={filters} onChange={setFilters} />
+            )}
+          </>
+        }
+      >
+        <CardList
+          cards={cards}
+          scrollKey={query}
+          onEndReached={list.onEndReached}
+          header={
+            <>
+              {runsDesk && !filters.q && <QueueTiles filters={filters} onChange={setFilters} />}
+              <Inline wrap style={{ rowGap: 0 }}>
+                <FilterChips filters={filters} example={cards[0]} onChange={setFilters} />
+              </Inline>
+            </>
+          }
+          renderCard={(card) => (
+            <Card
+              complaint={card}
+              isChecked={checkedIds?.includes(card.id)}
+              onPress={checkedIds ? toggle : open}
+              openCardRef={openCard}
+            />
+          )}
+          footer={
+            <ListEnd
+              list={list}
+              isFiltered={query !== ''}
+              onClear={() => setFilters({})}
+              onNew={logComplaint}
+            />
+          }
+        />
+      </Screen>
+      <SkipLink
+        label="Return to the list"
+        onPress={() => (openCard.current ?? listStart.current)?.focus()}
       />
-    </Screen>
+      {isDesk && <View ref={listEnd} tabIndex={-1} />}
+    </>
   );
-}
+});
