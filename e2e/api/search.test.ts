@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sampleId } from '@fsc/dev/sample/ids';
 import sql from 'sql-template-tag';
 import { expect } from 'vitest';
+import { copyComplaint } from '../support/copies';
 import { complaintId, newComplaint, userId } from '../support/sample';
 import { test } from './fixtures';
 
@@ -117,6 +118,7 @@ test('refuses a filter that it cannot read, naming the cause', async ({ server }
   for (const [query, detail] of [
     ['status=Open,Done', /^Status must be/],
     ['createdFrom=2026-02-30', /^Created from must be a real date/],
+    ['visitFrom=2026-02-03&visitTo=2026-02-02', /^Visit to cannot be before Visit from/],
     ['assigneeId=ravi', /^assigneeId must be a UUID/],
     ['after=99999999999999999999_1', /^after must be/],
     ['q=a&q=b', /^Search for/],
@@ -126,4 +128,84 @@ test('refuses a filter that it cannot read, naming the cause', async ({ server }
     const { body } = await desk.get(`/api/complaints?${query}`);
     expect(body).toMatchObject({ code: 'invalid-input', detail: expect.stringMatching(detail) });
   }
+});
+
+test('pages hold 50 and miss nothing, though all were created in the same microsecond', async ({
+  server,
+}) => {
+  const desk = await server.as('supervisor');
+  await copyComplaint(server, complaintId('closedWithFuse'), 100);
+
+  for (const [query, sizes] of [
+    ['q=old', [50, 50]],
+    ['q=ol&status=Closed', [50, 50]],
+    ['', [50, 50, 9]],
+  ] as const) {
+    const pages = [];
+    for (let after = ''; after !== null;) {
+      const { body } = await desk.get(`/api/complaints?${query}&after=${after}`);
+      pages.push(body.items.map(({ id }) => id));
+      after = body.next;
+    }
+    expect(pages.map(({ length }) => length)).toEqual(sizes);
+    expect(new Set(pages.flat()).size).toBe(pages.flat().length);
+  }
+});
+
+test('case 22: a unit swapped twice is found by every serial that it has had', async ({
+  server,
+}) => {
+  const id = complaintId('inProgress');
+  const technician = await server.as('technician');
+  const serials = ['INV-31877', 'INV-50001', 'INV-50002'];
+  const [photo] = await server.services.db.rows<{ id: string }>(
+    sql`update evidence set tag = 'replacement' where complaint_id = ${id} returning id`,
+  );
+  const swaps = [0, 1].map((index) => ({
+    oldSerial: serials[index],
+    newSerial: serials[index + 1],
+  }));
+  for (const swap of swaps) {
+    await technician.command('recordReplacement', {
+      ...swap,
+      id: randomUUID(),
+      complaintId: id,
+      evidenceIds: [photo.id],
+    });
+  }
+
+  for (const caller of [technician, await server.as('supervisor')]) {
+    for (const q of serials) {
+      expect(await found(caller, { q })).toEqual([id]);
+      expect(await serialsFound(caller, q)).toEqual(['INV-50002']);
+    }
+  }
+  expect((await technician.complaint(id)).replacements).toMatchObject(swaps);
+});
+
+test('search follows a rename, a move and two changes that overlap in time', async ({ server }) => {
+  const { db } = server.services;
+  const admin = await server.as('admin');
+  const { id, customer, unit } = await logFor(admin, {});
+
+  await admin.command('editCustomer', { customerId: customer.id, name: 'Zoya Qureshi' });
+  await admin.command('moveCustomer', {
+    customerId: customer.id,
+    regionId: sampleId('region', 'Nashik'),
+  });
+  expect(await found(admin, { q: 'bhosale' })).toEqual([]);
+  expect(await found(await server.as('supervisor'), { q: 'qureshi' })).toEqual([]);
+  expect(await found(await server.as('supervisor2'), { q: 'qureshi' })).toEqual([id]);
+
+  const waiting = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  const { second } = await db.transaction(async (tx) => {
+    await tx.rows(sql`update customers set phone = '7001002003' where id = ${customer.id}`);
+    const overlapping = db.rows(sql`update units set serial_no = 'LATE-01' where id = ${unit.id}`);
+    await expect.poll(() => db.rows(waiting)).toHaveLength(1);
+    return { second: overlapping };
+  });
+  await second;
+  expect(await found(admin, { q: '7001002003' })).toEqual([id]);
+  expect(await found(admin, { q: 'late01' })).toEqual([id]);
 });

@@ -27,15 +27,23 @@ interface Props {
 }
 
 function WhoAndWhen({ complaint }: Pick<Props, 'complaint'>): ReactNode {
-  const { assigneeId, dueAt, resolvedAt } = complaint;
+  const { id, assigneeId, dueAt, resolvedAt } = complaint;
   const { moment } = useTimes();
   const isMine = useUser().id === assigneeId;
   const assignee = useCatalogue('people').get(assigneeId ?? '');
 
-  const when = resolvedAt ? `Resolved: ${moment(resolvedAt)}` : `Due: ${moment(dueAt)}`;
   const name = assignee?.active === false ? `${assignee.name} (deactivated)` : assignee?.name;
   const who = assigneeId ? name : 'Waiting for assignment';
-  return <Detail>{who && !isMine ? `${when} · ${who}` : when}</Detail>;
+  return (
+    <View style={styles.foot}>
+      <Inline wrap style={styles.marks}>
+        <DueBadge complaint={complaint} />
+        <SyncMark id={id} />
+        {who && !isMine ? <Detail>{who}</Detail> : null}
+      </Inline>
+      <Detail>{resolvedAt ? `Resolved: ${moment(resolvedAt)}` : `Due: ${moment(dueAt)}`}</Detail>
+    </View>
+  );
 }
 
 /** Only this outline follows the address, so opening a complaint redraws no card's contents. */
@@ -91,13 +99,7 @@ export const Card = memo(
               {categoryLabels[complaint.category]} · {model?.name}
             </Text>
           </View>
-          <View style={styles.foot}>
-            <Inline wrap gap="xs">
-              <DueBadge complaint={complaint} />
-              <SyncMark id={complaint.id} />
-            </Inline>
-            <WhoAndWhen complaint={complaint} />
-          </View>
+          <WhoAndWhen complaint={complaint} />
         </Outline>
         {isChecked === undefined && (
           <View style={styles.contact}>
@@ -128,5 +130,6 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     paddingRight: 2 * (size.target + space.s),
   },
+  marks: { rowGap: 2 },
   contact: { position: 'absolute', right: space.m, bottom: space.m },
 });

@@ -34,9 +34,10 @@ function useChips({ filters, example }: Props): Chip[] {
   const people = useCatalogue('people');
   const regions = useCatalogue('regions');
   const models = useCatalogue('models');
-  const { status, queue, assigneeId, regionId, modelId, customerId, unitId, slaBreached } = filters;
+  const { status, queue, assigneeId, regionId, modelId, customerId, unitId } = filters;
+  const { slaBreached, firstTimeFix } = filters;
 
-  return compact<Chip>([
+  const chips: (Chip | false | undefined)[] = [
     queue && [queueLabels[queue], 'queue'],
     status && [status.map((each) => statusLabels[each]).join(', '), 'status'],
     !!assigneeId && [people.get(assigneeId)?.name ?? 'One assignee', 'assigneeId'],
@@ -45,11 +46,16 @@ function useChips({ filters, example }: Props): Chip[] {
     !!customerId && [example?.customer.name ?? 'One customer', 'customerId'],
     !!unitId && [example?.unit.serialNo ?? 'One unit', 'unitId'],
     slaBreached !== undefined && [slaBreached ? 'SLA missed' : 'Within SLA', 'slaBreached'],
+    firstTimeFix !== undefined && [
+      firstTimeFix ? 'Fixed first time' : 'Not fixed first time',
+      'firstTimeFix',
+    ],
     ...dateKinds.map((kind): Chip | undefined => {
       const range = rangeInWords(filters[`${kind}From`], filters[`${kind}To`]);
       return range ? [`${dateLabels[kind]} ${range}`, `${kind}From`, `${kind}To`] : undefined;
     }),
-  ]);
+  ];
+  return compact(chips);
 }
 
 /** Each filter in force, in words. A tap removes it. */

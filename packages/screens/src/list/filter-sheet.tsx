@@ -88,7 +88,7 @@ export function FilterSheet({ filters, onChange, onClose }: Props): ReactNode {
   const people = optionsOf(useCatalogue('people'), 'Anyone');
   const regions = optionsOf(useCatalogue('regions'), 'All regions');
   const form = useForm({
-    defaults: filters,
+    defaults: { regionId: '', assigneeId: '', ...filters },
     async send(values) {
       const { value, refusal } = validate(complaintFilters, filterParams(values));
       if (value) onChange(value);
@@ -126,7 +126,7 @@ export function FilterSheet({ filters, onChange, onClose }: Props): ReactNode {
 const styles = StyleSheet.create({
   // Leaves room for the focus ring, which the scrolling area would cut off.
   fields: { padding: 2 },
-  status: { flexGrow: 1, flexBasis: 110 },
+  status: { flexGrow: 1, flexBasis: '40%' },
   range: { alignItems: 'flex-start' },
   date: { flexGrow: 1, flexBasis: 160 },
 });

@@ -17,7 +17,7 @@ export function SearchBar({ filters, onChange }: Props): ReactNode {
   const [isFiltering, setFiltering] = useState(false);
   const search = (q: string): void => onChange({ ...filters, q });
   return (
-    <Inline role="search" style={{ paddingBottom: space.s }}>
+    <Inline style={{ paddingBottom: space.s }}>
       <Column grow>
         <SearchBox
           label="Search complaints"

@@ -75,6 +75,8 @@ export function useCards(filters: ComplaintFilters): Cards {
     isLoading: (needsServer && isPending) || wantsNextPage,
     problem: error && isOnline ? refusalOf(error).detail : undefined,
     retry: () => void refetch(),
-    onEndReached: () => setEnd({ query, length: cards.length }),
+    onEndReached() {
+      if (cards.length > lengthSeen) setEnd({ query, length: cards.length });
+    },
   };
 }
