@@ -3,6 +3,7 @@ import { ClaimAdvice } from '../claims/claim-advice';
 import { HeldWorkSection } from '../held-work/held-work-section';
 import { ReportButton } from '../report/report-button';
 import { MoveComplaintRow } from '../units/move-complaint';
+import { ReviewPanel } from '../review/review-panel';
 import { ComplaintSection } from './complaint-section';
 import { HistorySection } from './history-section';
 import { SiteSections } from './site-sections';
@@ -10,6 +11,7 @@ import { SiteSections } from './site-sections';
 export function OverviewTab(): ReactNode {
   return (
     <>
+      <ReviewPanel />
       <HeldWorkSection />
       <ClaimAdvice />
       <ComplaintSection />

@@ -76,7 +76,7 @@ export function ReviewPanel(): ReactNode {
         <Cell>
           <Inline wrap>
             <TransitionButtons
-              labels={{ Close: 'Accept and close', Reopen: 'Reopen with a note' }}
+              labels={{ Close: 'Close complaint', Reopen: 'Reopen with a note' }}
             />
           </Inline>
         </Cell>
