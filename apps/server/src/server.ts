@@ -1,21 +1,19 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import websocket from '@fastify/websocket';
-import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { fastify, type FastifyInstance } from 'fastify';
 import { requireAccounts } from './auth/guard';
+import { limitRequestRates, limits } from './http/limits';
 import { answerErrorsAsProblems, sendProblem } from './http/problems';
+import { requestLog } from './http/request-log';
 import { sendSecurityHeaders } from './http/security-headers';
 import * as features from './routes';
 import type { Services } from './services';
 
-const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
-const SOCKET_MESSAGE_LIMIT_BYTES = 16 * 1024;
-
 export async function createServer(services: Services): Promise<FastifyInstance> {
-  const loggerInstance: FastifyBaseLogger = services.log;
   const app = fastify({
-    loggerInstance,
-    bodyLimit: BODY_LIMIT_BYTES,
+    loggerInstance: requestLog(services.log),
+    bodyLimit: limits.bodyBytes,
     trustProxy: services.settings.trustProxy,
     frameworkErrors: sendProblem,
   });
@@ -23,11 +21,12 @@ export async function createServer(services: Services): Promise<FastifyInstance>
   sendSecurityHeaders(app, services.settings.organisation.mapTileUrl);
   await app.register(cookie);
   await app.register(compress, { encodings: ['gzip'] });
-  await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_LIMIT_BYTES } });
+  await app.register(websocket, { options: { maxPayload: limits.socketMessageBytes } });
   answerErrorsAsProblems(app);
 
   await app.register(async (api) => {
     requireAccounts(api, services);
+    await limitRequestRates(api);
     for (const addRoutes of Object.values(features)) {
       // A scope for each feature keeps its hooks and body parsers away from the others.
       await api.register(async (scope) => addRoutes(scope, services));

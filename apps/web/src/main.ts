@@ -8,22 +8,27 @@ import { links } from './links';
 import { location } from './location';
 import { DeviceMap } from './map/map';
 import { media } from './media/media';
+import { sayHttpsIsNeeded } from './needs-https';
 import { platform } from './platform';
 import { print } from './print';
 import { Scanner } from './scanner';
 import { pickSpreadsheet } from './spreadsheets';
 
-start({
-  platform,
-  alerts,
-  captureView: (view, size) => captureRef(view, { ...size, format: 'png', result: 'base64' }),
-  downloads,
-  print,
-  pickSpreadsheet,
-  links,
-  location,
-  media,
-  DateInput,
-  Map: DeviceMap,
-  Scanner,
-});
+if (isSecureContext) {
+  start({
+    platform,
+    alerts,
+    captureView: (view, size) => captureRef(view, { ...size, format: 'png', result: 'base64' }),
+    downloads,
+    print,
+    pickSpreadsheet,
+    links,
+    location,
+    media,
+    DateInput,
+    Map: DeviceMap,
+    Scanner,
+  });
+} else {
+  sayHttpsIsNeeded();
+}

@@ -1,9 +1,12 @@
 import type { SignInInput } from '@fsc/domain/accounts/credentials';
-import type { Refusal } from '@fsc/domain/refusals';
+import { RefusalError, type Refusal } from '@fsc/domain/refusals';
 import { Mutex } from 'async-mutex';
+import { noop } from 'es-toolkit';
 import { atom, createStore, type Atom } from 'jotai/vanilla';
+import { changingCookie, endCookie } from './account/cookie';
 import { profileFrom, type Profile } from './account/profile';
 import { giveUpTokens, obtainTokens } from './account/sign-in';
+import { wipeAllDocuments } from './cache/documents';
 import type { Store } from './host';
 import { refusalOf } from './http/api';
 import type { Platform } from './platform';
@@ -32,6 +35,7 @@ export async function openClient(platform: Platform): Promise<Client> {
   const session = atom<Session | null>(null);
   const signOutReason = atom<string | null>(null);
   const switching = new Mutex();
+  let stopEndingCookie = noop;
 
   function profileOf(userId: string, entries: Entries<Profile>): Profile | undefined {
     const profile = entries.get(CURRENT);
@@ -42,15 +46,22 @@ export async function openClient(platform: Platform): Promise<Client> {
     const userId = first.user.id;
     return {
       profile: atom((get) => profileOf(userId, get(account.entries)) ?? first),
+      // Full storage must not stop a sync, which is what frees it.
       onContact: (contact) =>
-        account.change((entries) =>
-          profileOf(userId, entries) ? { put: [[CURRENT, profileFrom(platform, contact)]] } : {},
-        ),
+        account
+          .change((entries) =>
+            profileOf(userId, entries) ? { put: [[CURRENT, profileFrom(platform, contact)]] } : {},
+          )
+          .catch(noop),
       onRefused({ detail }) {
         store.set(signOutReason, detail);
-        void forget(userId);
+        signOut(userId).catch(noop);
       },
     };
+  }
+
+  async function isSignedIn(): Promise<boolean> {
+    return (await account.read()).has(CURRENT);
   }
 
   /** The stored account decides who is signed in, so every tab follows the one that changed it. */
@@ -63,23 +74,32 @@ export async function openClient(platform: Platform): Promise<Client> {
 
       store.set(session, null);
       await open?.close({ wipeCache: true });
+      stopEndingCookie();
       if (profile) store.set(session, await openSession(host, ownerFor(profile)));
+      else if (platform.secrets.useCookie) stopEndingCookie = endCookie(platform, isSignedIn);
     });
   }
 
-  async function forget(userId: string): Promise<void> {
+  async function signOut(userId: string): Promise<void> {
     await account.change((entries) => (profileOf(userId, entries) ? { remove: [CURRENT] } : {}));
-    await followAccount();
+    await Promise.all([followAccount(), giveUpTokens(platform, userId)]);
   }
 
   async function signIn(credentials: SignInInput): Promise<undefined> {
-    const grant = await obtainTokens(platform, credentials);
-    await account.change(() => ({ put: [[CURRENT, profileFrom(platform, grant)]] }));
+    await changingCookie(platform, async () => {
+      const grant = await obtainTokens(platform, credentials);
+      await account
+        .change(() => ({ put: [[CURRENT, profileFrom(platform, grant)]] }))
+        .catch(() => {
+          throw new RefusalError('not-saved');
+        });
+    });
     store.set(signOutReason, null);
     await followAccount();
   }
 
-  const stopFollowing = store.sub(account.entries, () => void followAccount());
+  if (!(await isSignedIn())) await wipeAllDocuments(platform.storage);
+  const stopFollowing = store.sub(account.entries, () => void followAccount().catch(noop));
   await followAccount();
 
   return {
@@ -89,14 +109,13 @@ export async function openClient(platform: Platform): Promise<Client> {
     signIn: (credentials) => signIn(credentials).catch(refusalOf),
     async signOut() {
       const userId = store.get(account.entries).get(CURRENT)?.user.id;
-      if (!userId) return;
-      await forget(userId);
-      await giveUpTokens(platform, userId);
+      if (userId) await signOut(userId);
     },
     async close() {
       stopFollowing();
       account.close();
       await switching.runExclusive(() => store.get(session)?.close({ wipeCache: false }));
+      stopEndingCookie();
     },
   };
 }

@@ -5,6 +5,7 @@ import type { Refusal } from '@fsc/domain/refusals';
 import { atom, type Atom } from 'jotai/vanilla';
 import { createNanoEvents } from 'nanoevents';
 import { correctedNow, type Contact, type Profile } from './account/profile';
+import { documentsShelfOf } from './cache/documents';
 import { createState, type State } from './cache/state';
 import type { Host } from './host';
 import { openApi, refusalOf } from './http/api';
@@ -20,6 +21,9 @@ import type { Workspace } from './workspace';
 export interface Session extends State, Outbox, Pick<Workspace, 'api' | 'events' | 'now'> {
   profile: Atom<Profile>;
   isOnline: Atom<boolean>;
+  syncFailure: Sync['failure'];
+  /** Outbox entries that storage can no longer read. They can only be discarded. */
+  damagedEntryIds: Atom<string[]>;
   /** False until the first sync after sign-in has brought something. */
   hasCache: Atom<boolean>;
   /** Half-written forms, by form. */
@@ -60,7 +64,7 @@ async function openWorkspace(
 
   const api = await openApi(platform, { userId, onGrant: onContact, onRefused });
   const outbox: Workspace['outbox'] = await openShelf(host, `${userId}/outbox`);
-  const documents: Workspace['documents'] = await openShelf(host, `${userId}/documents`, {
+  const documents: Workspace['documents'] = await openShelf(host, documentsShelfOf(userId), {
     isCache: true,
   });
   return {
@@ -68,6 +72,7 @@ async function openWorkspace(
     api,
     documents,
     outbox,
+    watches: await openShelf(host, `${userId}/watches`, { isCache: true }),
     state: createState(profile, documents, outbox),
     isOnline: atom(true),
     events: createNanoEvents(),
@@ -108,6 +113,8 @@ export async function openSession(host: Host, owner: SessionOwner): Promise<Sess
     events: workspace.events,
     now: workspace.now,
     isOnline,
+    syncFailure: sync.failure,
+    damagedEntryIds: workspace.outbox.damaged,
     hasCache: atom((get) => get(documents.entries).size > 0),
     drafts,
     media,
@@ -120,7 +127,7 @@ export async function openSession(host: Host, owner: SessionOwner): Promise<Sess
     async close({ wipeCache }) {
       ending.abort();
       stopWatching();
-      for (const shelf of [documents, workspace.outbox, drafts]) shelf.close();
+      for (const shelf of [documents, workspace.outbox, workspace.watches, drafts]) shelf.close();
       if (wipeCache) await emptyShelf(documents);
       await media.close({ wipeCache });
       await notifications.close({ wipeCache });

@@ -9,6 +9,7 @@ import type { Host } from './host';
 import type { Api } from './http/api';
 import type { OutboxEntry } from './outbox/entry';
 import type { Shelf } from './storage/shelf';
+import type { Watch } from './sync/watching';
 
 export interface SessionEvents {
   notification: (payload: NotificationPayload, id: string) => void;
@@ -16,6 +17,8 @@ export interface SessionEvents {
   turnedDown: (entry: OutboxEntry) => void;
   /** Its author has given up a command that did not go through. */
   discarded: (entry: OutboxEntry) => void;
+  /** The server is holding queued work for a supervisor. */
+  held: () => void;
   /** Work that had been waiting for a connection has reached the server. */
   caughtUp: (count: number) => void;
 }
@@ -25,6 +28,8 @@ export interface Workspace extends Host {
   api: Api;
   documents: Documents;
   outbox: Shelf<OutboxEntry>;
+  /** The complaints that are on screen, in any tab. */
+  watches: Shelf<Watch>;
   state: State;
   isOnline: PrimitiveAtom<boolean>;
   events: Emitter<SessionEvents>;

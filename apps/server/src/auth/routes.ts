@@ -3,6 +3,7 @@ import { parse } from '@fsc/domain/input/validate';
 import { RefusalError, refuse } from '@fsc/domain/refusals';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import Joi from 'joi';
+import { limits } from '../http/limits';
 import type { Services } from '../services';
 import { changePassword } from './change-password';
 import { endSession, refreshSession, startSession } from './sessions';
@@ -27,8 +28,11 @@ function refreshTokenOf(request: FastifyRequest): string {
 
 export function authRoutes(app: FastifyInstance, services: Services): void {
   const open = { config: { access: 'public' } } as const;
+  const costly = {
+    config: { ...open.config, rateLimit: { max: limits.signInsPerAddressPerMinute } },
+  };
 
-  app.post('/api/auth/sign-in', open, async (request, reply): Promise<Grant> => {
+  app.post('/api/auth/sign-in', costly, async (request, reply): Promise<Grant> => {
     const { useCookie, ...credentials } = parse(signInInput, request.body);
     const user = await checkCredentials(services, { ...credentials, address: request.ip });
     if (!user) throw new RefusalError('wrong-credentials');
@@ -36,6 +40,9 @@ export function authRoutes(app: FastifyInstance, services: Services): void {
 
     const { refreshToken, ...grant } = await startSession(services, user);
     if (!useCookie) return { ...grant, refreshToken };
+
+    const replaced = request.cookies[COOKIE];
+    if (replaced) await endSession(services, replaced);
     void reply.setCookie(COOKIE, refreshToken, cookieOptions);
     return grant;
   });

@@ -92,7 +92,8 @@ export async function runGroup(
     if (stuck.some((blocker) => waitsBehind(order, blocker))) return { outcome: 'waiting' };
 
     const outcome = await apply(run, order);
-    if (key) {
+    // Malformed input needs no receipt to be refused again, and its refusal may not be storable.
+    if (key && order.command) {
       receipts.set(key, outcome);
       journal.addReceipt({ userId: actor.id, key, answer: outcome });
     }

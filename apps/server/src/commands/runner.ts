@@ -1,26 +1,15 @@
 import type { Person } from '@fsc/domain/accounts/user';
 import { isRefusal, refuse, type Refusal } from '@fsc/domain/refusals';
 import type { Outcome } from '@fsc/domain/sync/protocol';
-import { DatabaseUnavailable, violatedUniqueKey } from '../database/errors';
+import { DatabaseUnavailable } from '../database/errors';
 import { inJournal } from '../journal/journal';
 import type { Services } from '../services';
+import { refusalOfDuplicate } from './duplicates';
 import { groupByComplaint, toOrder, type Order, type Submission } from './order';
 import { decide, runGroup } from './run-group';
 
-/** Uniqueness is left to the database, which alone can hold it against a race. */
-const duplicates: Record<string, Refusal> = {
-  users_external_id_key: refuse('username-in-use', 'externalId'),
-  regions_name_key: refuse('name-in-use', 'name'),
-  models_name_key: refuse('name-in-use', 'name'),
-  test_presets_name_key: refuse('name-in-use', 'name'),
-  parts_code_key: refuse('code-in-use', 'code'),
-  units_serial_no_key: refuse('serial-in-use'),
-  part_requests_serial_key: refuse('serial-in-use'),
-};
-
 function outcomeOfError({ log }: Services, order: Order, error: unknown): Outcome {
-  const key = violatedUniqueKey(error);
-  const refusal = key?.endsWith('_pkey') ? refuse('id-in-use') : duplicates[key ?? ''];
+  const refusal = refusalOfDuplicate(error);
   if (refusal) return { outcome: 'refused', refusal };
 
   log.error({ err: error, command: order.name, complaintId: order.complaintId }, 'command failed');

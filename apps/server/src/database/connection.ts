@@ -22,6 +22,7 @@ export function connectionConfig(url: string): pg.ClientConfig {
     options: `-c jit=off ${config.options ?? ''}`,
     connectionTimeoutMillis: 8000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     types,
   };
 }

@@ -24,6 +24,16 @@ export interface Database extends Queryable {
   close: () => Promise<void>;
 }
 
+/** Parameters of the same names in the database's address replace these. */
+const patience: pg.PoolConfig = {
+  // A connection that has stopped answering gives up its place in the pool.
+  query_timeout: 60_000,
+  // A server that has vanished gives up its locks.
+  idle_in_transaction_session_timeout: 60_000,
+  // Prepared statements pile up for as long as a connection lives.
+  maxLifetimeSeconds: 3600,
+};
+
 const statementNames = new Map<string, string>();
 
 function statementName(text: string): string {
@@ -65,13 +75,15 @@ async function runTransaction<Result>(
       () => client.release(),
       () => client.release(true),
     );
+    // A write that failed makes every later query fail too, and it is the one to report.
+    await Promise.all(underWay);
     throw error;
   }
 }
 
 /** Connections are pipelined: queries started together on a transaction share one round trip. */
 export function openDatabase(url: string, log: Logger): Database {
-  const pool = new pg.Pool({ ...connectionConfig(url), pipeline: true });
+  const pool = new pg.Pool({ ...patience, ...connectionConfig(url), pipeline: true });
   pool.on('error', (err) => log.warn({ err }, 'an idle database connection was lost'));
   // A connection that is lost while in use fails its queries. Unheard, it would end the process.
   pool.on('connect', (client) => client.on('error', noop));

@@ -3,8 +3,8 @@ import pg from 'pg';
 /** The connection failed, so the work can be tried again later as it is. */
 export class DatabaseUnavailable extends Error {}
 
-/** SQLSTATE classes: connection faults, exhausted resources, and shutdown. */
-const OUTAGE = /^(08|53|57P)/;
+/** SQLSTATEs: connection faults, exhausted resources, shutdown, timeouts and a read-only standby. */
+const OUTAGE = /^(08|53|57|55P03|25P03|25006)/;
 const UNIQUE_VIOLATION = '23505';
 const DEADLOCK = '40P01';
 

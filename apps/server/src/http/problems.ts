@@ -1,6 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { RefusalError, refuse, type Refusal } from '@fsc/domain/refusals';
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { refusalOfDuplicate } from '../commands/duplicates';
 import { DatabaseUnavailable } from '../database/errors';
 
 function refusalFor(error: FastifyError | RefusalError): Refusal {
@@ -10,7 +11,7 @@ function refusalFor(error: FastifyError | RefusalError): Refusal {
   if (status === 413) return refuse('too-large');
   if (status === 429) return refuse('too-many-requests');
   if (status < 500) return { ...refuse('invalid-input'), status, detail: message };
-  return refuse('server-fault');
+  return refusalOfDuplicate(error) ?? refuse('server-fault');
 }
 
 export function sendProblem(

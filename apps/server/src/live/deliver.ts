@@ -5,10 +5,11 @@ import { loadForAnyReader, type RawComplaint } from '../complaints/load';
 import type { Queryable } from '../database/database';
 import { fieldsOf } from '../database/json';
 import { documentText, withRawField } from '../sync/raw-document';
-import type { ComplaintEvent, LiveEvent } from './events';
+import type { ComplaintEvent, LiveEvent, UserEvent } from './events';
 import { sendChecked, type Dispatch, type Viewer } from './viewers';
 
 const STALE: LiveMessage = { type: 'stale' };
+const readership = fieldsOf('complaints', 'c', ['regionId', 'assigneeId', 'createdBy']);
 
 function sameForAll(to: Viewer[], message: LiveMessage): Dispatch {
   const text = JSON.stringify(message);
@@ -51,10 +52,40 @@ async function neighbours(db: Queryable, events: LiveEvent[]): Promise<Readershi
   if (siteIds.length === 0) return [];
 
   return db.rows(sql`
-    select distinct ${fieldsOf('complaints', 'c', ['regionId', 'assigneeId', 'createdBy'])}
+    select distinct ${readership}
     from complaints c
     where (c.unit_id = any(${siteIds}) or c.customer_id = any(${siteIds}))
       and c.id <> all(${changedIds})`);
+}
+
+/** An alert names its complaint's customer, so it too goes only to someone who may read that now. */
+async function userDispatches(
+  db: Queryable,
+  viewers: Viewer[],
+  events: UserEvent[],
+): Promise<Dispatch[]> {
+  const addressed = events
+    .map(({ userId, message }) => ({
+      message,
+      about: message.type === 'notification' ? message.payload.data.complaintId : undefined,
+      to: viewers.filter(({ user }) => user.id === userId),
+    }))
+    .filter(({ to }) => to.length > 0);
+  const ids = addressed.flatMap(({ about }) => about ?? []);
+  const complaints =
+    ids.length === 0
+      ? []
+      : await db.rows<Readership & { id: string }>(
+          sql`select c.id, ${readership} from complaints c where c.id = any(${ids})`,
+        );
+
+  return addressed.map(({ message, about, to }) => {
+    const complaint = complaints.find(({ id }) => id === about);
+    return {
+      to,
+      textFor: (user) => JSON.stringify(!complaint || mayRead(user, complaint) ? message : STALE),
+    };
+  });
 }
 
 /** Tells this server's sockets of a batch of events. */
@@ -65,18 +96,14 @@ export async function deliverEvents(
 ): Promise<void> {
   if (viewers.length === 0) return;
   const complaintEvents = events.filter((event) => event.kind === 'complaint');
-  const [dispatches, renewed] = await Promise.all([
+  const userEvents = events.filter((event) => event.kind === 'user');
+  const [pushes, personal, renewed] = await Promise.all([
     complaintDispatches(db, viewers, complaintEvents),
+    userDispatches(db, viewers, userEvents),
     neighbours(db, events),
   ]);
-  dispatches.push(sameForAll(readersOf(viewers, renewed), STALE));
 
-  for (const event of events) {
-    if (event.kind === 'everything') dispatches.push(sameForAll(viewers, STALE));
-    if (event.kind === 'user') {
-      const devices = viewers.filter(({ user }) => user.id === event.userId);
-      dispatches.push(sameForAll(devices, event.message));
-    }
-  }
-  await sendChecked(db, dispatches);
+  const isAllStale = events.some(({ kind }) => kind === 'everything');
+  const prompt = sameForAll(isAllStale ? viewers : readersOf(viewers, renewed), STALE);
+  await sendChecked(db, [...pushes, ...personal, prompt]);
 }

@@ -13,12 +13,18 @@ export interface ComplaintEvent {
   after: Readership;
 }
 
+export interface UserEvent {
+  kind: 'user';
+  userId: string;
+  message: LiveMessage;
+}
+
 /** What servers tell each other, and themselves, after a commit. */
 export type LiveEvent =
   | ComplaintEvent
   /** Every complaint on this unit, or of this customer, has a new version. */
   | { kind: 'site'; id: string }
-  | { kind: 'user'; userId: string; message: LiveMessage }
+  | UserEvent
   | { kind: 'everything' };
 
 const readership = ['regionId', 'assigneeId', 'createdBy'] as const;

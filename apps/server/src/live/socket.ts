@@ -6,9 +6,11 @@ import {
   type LiveMessage,
   type LiveRequest,
 } from '@fsc/domain/sync/protocol';
+import { MINUTE_MS } from '@fsc/domain/time/calendar';
 import type { WebSocket } from '@fastify/websocket';
 import Joi from 'joi';
 import { API, authenticate, obstacleOf } from '../auth/accounts';
+import { limits } from '../http/limits';
 import type { Services } from '../services';
 import type { Viewer } from './viewers';
 
@@ -29,6 +31,8 @@ const liveRequest = Joi.alternatives<LiveRequest>(
 export function serveSocket(services: Services, viewers: Set<Viewer>, socket: WebSocket): void {
   let deadline = setTimeout(() => socket.terminate(), HELLO_WITHIN_MS);
   let greeted = false;
+  let messagesThisMinute = 0;
+  const minutes = setInterval(() => (messagesThisMinute = 0), MINUTE_MS);
 
   function send(message: LiveMessage): void {
     socket.send(JSON.stringify(message));
@@ -50,6 +54,10 @@ export function serveSocket(services: Services, viewers: Set<Viewer>, socket: We
   }
 
   async function handle(text: string): Promise<void> {
+    messagesThisMinute += 1;
+    if (messagesThisMinute > limits.socketMessagesPerMinute)
+      throw new RefusalError('too-many-requests');
+
     const request = parse(liveRequest, JSON.parse(text));
     const isHello = request.type === 'hello';
     if (isHello === greeted) throw new RefusalError('invalid-input');
@@ -60,11 +68,14 @@ export function serveSocket(services: Services, viewers: Set<Viewer>, socket: We
     send({ type: 'pong' });
   }
 
-  socket.on('close', () => clearTimeout(deadline));
+  socket.on('close', () => {
+    clearTimeout(deadline);
+    clearInterval(minutes);
+  });
   socket.on('message', (data: Buffer) => {
     handle(data.toString()).catch((error: unknown) => {
-      const isLapsed = error instanceof RefusalError && error.refusal.status === 401;
-      socket.close(isLapsed ? SOCKET_REFUSED : POLICY_VIOLATION);
+      const refusal = error instanceof RefusalError ? error.refusal : undefined;
+      socket.close(refusal?.status === 401 ? SOCKET_REFUSED : POLICY_VIOLATION, refusal?.code);
     });
   });
 }

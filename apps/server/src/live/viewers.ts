@@ -3,6 +3,7 @@ import { SOCKET_REFUSED } from '@fsc/domain/sync/protocol';
 import type { WebSocket } from '@fastify/websocket';
 import { accountsOfSessions, lapseOf, obstacleOf, type Caller } from '../auth/accounts';
 import type { Queryable } from '../database/database';
+import { limits } from '../http/limits';
 
 /** A signed-in socket. */
 export interface Viewer extends Caller {
@@ -40,6 +41,8 @@ export async function sendChecked(db: Queryable, dispatches: Dispatch[]): Promis
     for (const viewer of to) texts.get(viewer)?.add(textFor(viewer.user));
   }
   for (const [{ socket }, messages] of texts) {
-    for (const text of messages) socket.send(text);
+    // A device that cannot keep up syncs when it reconnects, instead of filling the server's memory.
+    if (socket.bufferedAmount > limits.socketBacklogBytes) socket.terminate();
+    else for (const text of messages) socket.send(text);
   }
 }

@@ -23,5 +23,6 @@ export async function obtainTokens(platform: Platform, credentials: SignInInput)
 export async function giveUpTokens(platform: Platform, userId: string): Promise<void> {
   const body = { refreshToken: (await readTokens(platform.secrets, userId))?.refreshToken };
   await platform.secrets.clear();
+  if (!body.refreshToken) return;
   createTransport(platform)({ method: 'POST', path: '/api/auth/sign-out', body }).catch(noop);
 }

@@ -1,4 +1,5 @@
 import type { Grant } from '@fsc/domain/accounts/credentials';
+import { attempt } from 'es-toolkit';
 import type { Secrets } from '../platform';
 
 interface Tokens {
@@ -7,9 +8,10 @@ interface Tokens {
   refreshToken?: string;
 }
 
-/** The stored tokens, unless they are another user's. */
+/** The stored tokens, unless they are damaged or another user's. */
 export async function readTokens(secrets: Secrets, userId: string): Promise<Tokens | undefined> {
-  const tokens: Tokens | null = JSON.parse((await secrets.read()) ?? 'null');
+  const text = await secrets.read();
+  const [, tokens] = attempt((): Tokens | null => JSON.parse(text ?? 'null'));
   return tokens?.userId === userId ? tokens : undefined;
 }
 

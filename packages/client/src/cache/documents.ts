@@ -1,10 +1,21 @@
 import type { SyncDocument } from '@fsc/domain/sync/protocol';
 import type { Atom } from 'jotai/vanilla';
 import { selectAtom } from 'jotai/vanilla/utils';
+import type { Storage } from '../platform';
 import type { Shelf } from '../storage/shelf';
 
 /** What the server has confirmed, by document key. */
 export type Documents = Shelf<SyncDocument<unknown>>;
+
+export function documentsShelfOf(userId: string): string {
+  return `${userId}/documents`;
+}
+
+/** Removes every user's documents, such as those left by a sign-out that was cut short. */
+export async function wipeAllDocuments(storage: Storage): Promise<void> {
+  const keys = (await storage.getAllKeys()).filter((key) => key.split('/')[1] === 'documents');
+  if (keys.length > 0) await storage.removeMany(keys);
+}
 
 function haveSameItems(one: unknown[], other: unknown[]): boolean {
   return one.length === other.length && one.every((item, index) => item === other[index]);

@@ -5,7 +5,7 @@ import type { Step } from '@fsc/domain/changes/step';
 import { evaluate, type Decision } from '@fsc/domain/commands/command';
 import { commands } from '@fsc/domain/commands/registry';
 import type { ComplaintDocument } from '@fsc/domain/complaints/document';
-import { isRefusal } from '@fsc/domain/refusals';
+import { isRefusal, refuse } from '@fsc/domain/refusals';
 import { needsAttention, type OutboxEntry } from '../outbox/entry';
 import { lookUp, type Cache } from './look-ups';
 
@@ -25,13 +25,20 @@ export interface Scene extends Cache {
 
 type Action = Pick<OutboxEntry, 'name' | 'input' | 'complaintId' | 'at'>;
 
-/** Runs a command's rules against what this device knows. */
+/**
+ * Runs a command's rules against what this device knows. Every screen depends on this, so a stored
+ * command that makes a rule throw is only turned down.
+ */
 export function decideLocally(scene: Scene, { name, input, complaintId, at }: Action): Decision {
   const { actor, timeZone } = scene;
   const command = commands[name];
   const complaint = scene.complaints.get(complaintId ?? '');
-  const facts = lookUp(scene, command.needs?.(input, complaint));
-  return evaluate(command, { ...facts, actor, complaint, at, receivedAt: at, timeZone }, input);
+  try {
+    const facts = lookUp(scene, command.needs?.(input, complaint));
+    return evaluate(command, { ...facts, actor, complaint, at, receivedAt: at, timeZone }, input);
+  } catch {
+    return refuse('app-fault');
+  }
 }
 
 function applyToAll(complaints: Map<string, ComplaintDocument>, step: Step): void {

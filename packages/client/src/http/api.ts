@@ -1,5 +1,6 @@
 import type { Grant } from '@fsc/domain/accounts/credentials';
 import { RefusalError, refuse, type Refusal } from '@fsc/domain/refusals';
+import { noop } from 'es-toolkit';
 import { readTokens, writeTokens } from '../account/tokens';
 import type { Platform } from '../platform';
 import { createTransport, Unreachable, type Call } from './transport';
@@ -32,7 +33,9 @@ export function refusalOf(error: unknown): Refusal {
 
 export async function openApi(platform: Platform, account: Account): Promise<Api> {
   const transport = createTransport(platform);
-  let accessToken = (await readTokens(platform.secrets, account.userId))?.accessToken;
+  // A keychain that is locked now is read again by the first refresh.
+  const atLaunch = await readTokens(platform.secrets, account.userId).catch(() => undefined);
+  let accessToken = atLaunch?.accessToken;
   let refreshing: Promise<string> | undefined;
 
   async function refresh(): Promise<string> {
@@ -45,7 +48,7 @@ export async function openApi(platform: Platform, account: Account): Promise<Api
 
       await account.onGrant(grant);
       const stored = await readTokens(platform.secrets, account.userId);
-      if (stored) await writeTokens(platform.secrets, { ...stored, ...grant });
+      if (stored) await writeTokens(platform.secrets, { ...stored, ...grant }).catch(noop);
       accessToken = grant.accessToken;
       return accessToken;
     } catch (error) {

@@ -4,7 +4,7 @@ import type { Platform } from '../platform';
 const TIMEOUT_MS = 10_000;
 const LONGEST_TIMEOUT_MS = 160_000;
 
-/** No answer came from our server: no signal, a timeout, a 5xx, or a Wi-Fi login page. */
+/** No answer came from our server: no signal, a timeout, an outage, or a Wi-Fi login page. */
 export class Unreachable extends Error {}
 
 export interface Call {
@@ -22,7 +22,9 @@ export async function readReply<Reply>(response: Response): Promise<Reply> {
   const type = response.headers.get('content-type') ?? '';
   if (response.ok && type.startsWith('application/json')) return JSON.parse(await response.text());
 
-  const isRefusal = response.status < 500 && type.startsWith('application/problem+json');
+  const isRefusal = response.status <= 500 && type.startsWith('application/problem+json');
+  // A proxy's own size limit: sending the same thing again would never help.
+  if (!isRefusal && response.status === 413) throw new RefusalError('too-large');
   if (!isRefusal) throw new Unreachable(`Unexpected reply with status ${response.status}`);
   const { code, status, detail, fields }: Refusal = JSON.parse(await response.text());
   throw new RefusalError({ code, status, detail, fields });

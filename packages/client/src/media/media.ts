@@ -54,7 +54,7 @@ function sendByItself(workspace: Workspace, queue: Queue, uploader: Uploader): v
       if (addsEvidence(entry)) void saving(queue.end(entry.input.id));
     }),
   ];
-  for (const stop of stops) signal.addEventListener('abort', stop);
+  signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
 }
 
 /** An app that is killed while adding or ending an upload can leave a file with no entry. */
@@ -81,7 +81,10 @@ export async function openMedia(
     return Promise.all([item && pictures.keep(item), sync()]);
   });
 
-  removeStrayOriginals(workspace, queue).catch(noop);
+  // A file whose entry could not be read is not a stray.
+  if (store.get(queue.shelf.damaged).length === 0) {
+    removeStrayOriginals(workspace, queue).catch(noop);
+  }
   followCache(workspace, pictures);
   sendByItself(workspace, queue, uploader);
 

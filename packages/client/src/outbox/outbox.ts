@@ -1,9 +1,8 @@
 import { commands, type CommandName, type InputOf } from '@fsc/domain/commands/registry';
 import { validate } from '@fsc/domain/input/validate';
 import { isRefusal, refuse, type Refusal } from '@fsc/domain/refusals';
-import { complaintKey } from '@fsc/domain/sync/protocol';
 import type { Instant } from '@fsc/domain/time/calendar';
-import { chunk, orderBy } from 'es-toolkit';
+import { makingRoom } from '../cache/make-room';
 import { decideLocally } from '../cache/replay';
 import { sceneOf } from '../cache/state';
 import type { Workspace } from '../workspace';
@@ -24,45 +23,20 @@ export interface Outbox {
   /** Sends a refused entry again with other input. It keeps its time and its place in the queue. */
   correct: (entry: OutboxEntry, input: object) => Promise<Refusal | undefined>;
   retry: (entry: OutboxEntry) => Promise<Refusal | undefined>;
-  discard: (entry: OutboxEntry) => Promise<Refusal | undefined>;
+  discard: (entry: Pick<OutboxEntry, 'id'>) => Promise<Refusal | undefined>;
 }
 
 type MakeEdit = Parameters<Workspace['outbox']['change']>[0];
-
-const EVICTED_AT_A_TIME = 25;
-
-/** Cached complaints give way to unsent work: closed ones first, and then the oldest. */
-function evictionOrder({ store, state }: Workspace): string[][] {
-  const { complaints, marks } = store.get(state.view);
-  const spare = [...complaints.values()].filter(({ id }) => !marks.has(id));
-  const ordered = orderBy(spare, [({ closedAt }) => closedAt === null, 'createdAt'], ['asc']);
-  const keys = ordered.map(({ id }) => complaintKey(id));
-  return chunk(keys, EVICTED_AT_A_TIME);
-}
-
-async function saveMakingRoom(workspace: Workspace, makeEdit: MakeEdit): Promise<boolean> {
-  async function attempt(evicted: string[]): Promise<boolean> {
-    try {
-      await workspace.documents.evict(evicted);
-      await workspace.outbox.change(makeEdit);
-      return true;
-    } catch {
-      return false;
-    }
-  }
-
-  if (await attempt([])) return true;
-  for (const keys of evictionOrder(workspace)) {
-    if (await attempt(keys)) return true;
-  }
-  return false;
-}
 
 export function createOutbox(workspace: Workspace, sync: () => Promise<void>): Outbox {
   const { platform, store, state, now } = workspace;
 
   async function save(makeEdit: MakeEdit): Promise<Refusal | undefined> {
-    if (!(await saveMakingRoom(workspace, makeEdit))) return refuse('not-saved');
+    try {
+      await makingRoom(workspace, () => workspace.outbox.change(makeEdit));
+    } catch {
+      return refuse('not-saved');
+    }
     void sync();
     return undefined;
   }
@@ -90,7 +64,9 @@ export function createOutbox(workspace: Workspace, sync: () => Promise<void>): O
     };
     let refusal: Refusal | undefined;
 
-    const unsaved = await save((_entries, position) => {
+    const unsaved = await save((_entries, revision) => {
+      // Even after the counter was damaged, new work goes behind the old.
+      const position = Math.max(revision, (store.get(state.unsent).at(-1)?.position ?? 0) + 1);
       const scene = sceneOf(store.get, state, store.get(state.view).complaints);
       const decision = decideLocally(scene, action);
       refusal = isRefusal(decision) ? decision : undefined;
@@ -127,8 +103,9 @@ export function createOutbox(workspace: Workspace, sync: () => Promise<void>): O
     async discard({ id }) {
       let discarded: OutboxEntry | undefined;
       const unsaved = await save((entries) => {
-        discarded = entries.get(id)?.state === 'pending' ? undefined : entries.get(id);
-        return discarded ? { remove: [id] } : {};
+        if (entries.get(id)?.state === 'pending') return {};
+        discarded = entries.get(id);
+        return { remove: [id] };
       });
       if (discarded && !unsaved) workspace.events.emit('discarded', discarded);
       return unsaved;

@@ -1,3 +1,4 @@
+import { attempt, isNil } from 'es-toolkit';
 import type { Storage } from '../platform';
 
 /** Saved with every value. A release that changes a stored shape raises it and migrates on read. */
@@ -12,6 +13,7 @@ interface Stored<Value> {
 export interface Folder<Value> {
   readRevision: () => Promise<number>;
   listKeys: () => Promise<string[]>;
+  /** Leaves out what is missing or damaged. */
   read: (keys: string[]) => Promise<[string, Value][]>;
   write: (entries: [string, Value][], revision: number) => Promise<void>;
   remove: (keys: string[]) => Promise<void>;
@@ -21,23 +23,32 @@ export function openFolder<Value>(storage: Storage, name: string): Folder<Value>
   const prefix = `${name}/`;
   const revisionKey = `${name}#revision`;
 
+  async function read(keys: string[]): Promise<[string, Value][]> {
+    if (keys.length === 0) return [];
+    try {
+      const texts = await storage.getMany(keys.map((key) => prefix + key));
+      return keys.flatMap((key): [string, Value][] => {
+        const [, stored] = attempt((): Stored<Value> | null =>
+          JSON.parse(texts[prefix + key] ?? 'null'),
+        );
+        return isNil(stored?.value) ? [] : [[key, stored.value]];
+      });
+    } catch {
+      // Storage fails a whole read for the sake of one value, so the others are read by themselves.
+      return keys.length > 1 ? (await Promise.all(keys.map((key) => read([key])))).flat() : [];
+    }
+  }
+
   return {
     async readRevision() {
       const stored = await storage.getMany([revisionKey]);
-      return Number(stored[revisionKey] ?? 0);
+      return Number(stored[revisionKey]) || 0;
     },
     async listKeys() {
       const keys = await storage.getAllKeys();
       return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
     },
-    async read(keys) {
-      if (keys.length === 0) return [];
-      const texts = await storage.getMany(keys.map((key) => prefix + key));
-      return keys.flatMap((key): [string, Value][] => {
-        const stored: Stored<Value> | null = JSON.parse(texts[prefix + key] ?? 'null');
-        return stored ? [[key, stored.value]] : [];
-      });
-    },
+    read,
     write(entries, revision) {
       const texts = entries.map(([key, value]): [string, string] => [
         prefix + key,

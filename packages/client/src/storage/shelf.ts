@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { difference, noop } from 'es-toolkit';
 import { atom, type Atom } from 'jotai/vanilla';
 import type { Host } from '../host';
 import type { ShelfNews } from '../platform';
@@ -14,6 +14,8 @@ interface Edit<Value> {
 /** A map that is kept in storage, mirrored in an atom, and shared by every tab. */
 export interface Shelf<Value> {
   entries: Atom<Entries<Value>>;
+  /** The keys whose stored values cannot be read. They stay in storage until replaced or removed. */
+  damaged: Atom<string[]>;
   /**
    * Saves an edit and then shows it. `makeEdit` sees every earlier edit from any tab, and gets a
    * stored counter that only ever rises.
@@ -45,7 +47,17 @@ export async function openShelf<Value>(
 ): Promise<Shelf<Value>> {
   const folder = openFolder<Value>(storage, name);
   const entries = atom<Entries<Value>>(new Map());
+  const damaged = atom<string[]>([]);
   let revision = -1;
+
+  async function load(): Promise<void> {
+    const keys = await folder.listKeys();
+    const sound = new Map(await folder.read(keys));
+    const unreadable = keys.filter((key) => !sound.has(key));
+    if (isCache) await folder.remove(unreadable);
+    else store.set(damaged, unreadable);
+    store.set(entries, sound);
+  }
 
   async function catchUp(news?: ShelfNews): Promise<Entries<Value>> {
     const stored = await folder.readRevision();
@@ -55,10 +67,22 @@ export async function openShelf<Value>(
       const put = await folder.read(news.keys);
       store.set(entries, (current) => edited(current, { remove: news.keys, put }));
     } else {
-      store.set(entries, new Map(await folder.read(await folder.listKeys())));
+      await load();
     }
     revision = stored;
     return store.get(entries);
+  }
+
+  async function write(put: [string, Value][], keys: string[]): Promise<void> {
+    await folder.write(put, revision + 1);
+    revision += 1;
+    tabs.announce({ shelf: name, revision, keys });
+  }
+
+  /** One value that is too large, or one too many, must not cost the others their place. */
+  async function writeWhatFits(put: [string, Value][], keys: string[]): Promise<void> {
+    await folder.remove(keys);
+    for (const entry of put) await write([entry], keys).catch(noop);
   }
 
   async function save({ put = [], remove = [] }: Edit<Value>): Promise<void> {
@@ -67,14 +91,13 @@ export async function openShelf<Value>(
 
     await folder.remove(remove);
     try {
-      await folder.write(put, revision + 1);
-      revision += 1;
-      tabs.announce({ shelf: name, revision, keys });
+      await write(put, keys);
     } catch (error) {
-      if (!isCache && put.length > 0) throw error;
-      await folder.remove(keys);
+      if (isCache) await writeWhatFits(put, keys);
+      else if (put.length > 0) throw error;
     }
     store.set(entries, (current) => edited(current, { put, remove }));
+    store.set(damaged, (current) => (current.length > 0 ? difference(current, keys) : current));
   }
 
   const close = tabs.listen((news) => {
@@ -83,6 +106,7 @@ export async function openShelf<Value>(
   });
   const shelf: Shelf<Value> = {
     entries,
+    damaged,
     change: (makeEdit) =>
       tabs.exclusive(name, async () => save(makeEdit(await catchUp(), revision + 1))),
     read: () => tabs.exclusive(name, () => catchUp()),

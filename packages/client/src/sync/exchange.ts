@@ -1,3 +1,5 @@
+import { isId } from '@fsc/domain/input/fields';
+import { RefusalError } from '@fsc/domain/refusals';
 import {
   digestOf,
   syncLimits,
@@ -6,11 +8,16 @@ import {
   type SyncRequest,
   type Version,
 } from '@fsc/domain/sync/protocol';
+import { makingRoom } from '../cache/make-room';
+import type { Api } from '../http/api';
 import { afterOutcome, sortPending, type OutboxEntry } from '../outbox/entry';
 import type { Workspace } from '../workspace';
 
 /** About what one bar of signal carries well within the timeout. A larger command goes alone. */
 const BATCH_CHARACTERS = 48_000;
+
+/** The statuses that something in a request can cause: malformed, too large, or meeting a bug. */
+const CONTENT_FAULTS = new Set([400, 413, 500]);
 
 function nextBatch({ store, state }: Workspace): OutboxEntry[] {
   const batch: OutboxEntry[] = [];
@@ -29,9 +36,10 @@ function heldVersions({ store, documents }: Workspace): Record<string, Version> 
   return Object.fromEntries(held.map(({ key, version }) => [key, version]));
 }
 
-function keptIds({ store, state }: Workspace, watchedIds: string[]): string[] {
-  const withWork = store.get(state.unsent).flatMap(({ complaintId }) => complaintId ?? []);
-  return [...new Set([...watchedIds, ...withWork])].slice(0, syncLimits.complaintsPerDevice);
+function keptIds({ store, state, watches }: Workspace): string[] {
+  const wanted = [...store.get(watches.entries).values(), ...store.get(state.unsent)];
+  const ids = new Set(wanted.flatMap(({ complaintId }) => complaintId ?? []));
+  return [...ids].filter(isId).slice(0, syncLimits.complaintsPerDevice);
 }
 
 async function settle(
@@ -39,6 +47,7 @@ async function settle(
   sent: OutboxEntry[],
   outcomes: Outcome[],
 ): Promise<void> {
+  const { outbox, events } = workspace;
   const done: string[] = [];
   const turnedDown: OutboxEntry[] = [];
   for (const [index, entry] of sent.entries()) {
@@ -47,27 +56,43 @@ async function settle(
     else if (next !== entry) turnedDown.push(next);
   }
 
-  await workspace.outbox.change(() => ({
-    remove: done,
-    put: turnedDown.map((entry) => [entry.id, entry]),
-  }));
-  for (const entry of turnedDown) workspace.events.emit('turnedDown', entry);
+  await makingRoom(workspace, () =>
+    outbox.change(() => ({ remove: done, put: turnedDown.map((entry) => [entry.id, entry]) })),
+  );
+  for (const entry of turnedDown) events.emit('turnedDown', entry);
+  if (outcomes.some(({ outcome }) => outcome === 'held')) events.emit('held');
+}
+
+/**
+ * Sends a request, or as many of its commands as the server will take. One that gets a whole request
+ * refused, as a proxy's size limit might, fails by itself and so holds up none of those behind it.
+ */
+async function send(api: Api, { commands = [], ...rest }: SyncRequest): Promise<SyncReply> {
+  try {
+    return await api.post<SyncReply>('/api/sync', { ...rest, commands });
+  } catch (error) {
+    const refusal = error instanceof RefusalError ? error.refusal : undefined;
+    if (!refusal || !CONTENT_FAULTS.has(refusal.status) || commands.length === 0) throw error;
+
+    const reply = await send(api, { ...rest, commands: commands.slice(0, commands.length / 2) });
+    return commands.length > 1 ? reply : { ...reply, outcomes: [{ outcome: 'failed', refusal }] };
+  }
 }
 
 /** Sends the outbox and fetches what differs, until the device holds what it should. */
-export async function exchange(workspace: Workspace, watchedIds: string[]): Promise<void> {
-  const { api, documents, outbox, signal } = workspace;
-  const [held] = await Promise.all([documents.read(), outbox.read()]);
+export async function exchange(workspace: Workspace): Promise<void> {
+  const { api, documents, outbox, watches, signal } = workspace;
+  const [held] = await Promise.all([documents.read(), outbox.read(), watches.read()]);
   let differs = held.size === 0;
   let batch = nextBatch(workspace);
 
   do {
     const request: SyncRequest = {
       commands: batch.map(({ key, name, input, at }) => ({ key, name, input, at })),
-      keep: keptIds(workspace, watchedIds),
+      keep: keptIds(workspace),
       versions: differs && batch.length === 0 ? heldVersions(workspace) : undefined,
     };
-    const reply = await api.post<SyncReply>('/api/sync', request);
+    const reply = await send(api, request);
     if (signal.aborted) return;
 
     // Documents first: if the app is killed in between, the commands are simply sent again.

@@ -1,10 +1,13 @@
-import { RefusalError } from '@fsc/domain/refusals';
+import { RefusalError, refuse, type Refusal } from '@fsc/domain/refusals';
 import { MINUTE_MS } from '@fsc/domain/time/calendar';
+import { noop } from 'es-toolkit';
+import { atom, type Atom } from 'jotai/vanilla';
 import { backoffMs } from '../http/backoff';
 import { Unreachable } from '../http/transport';
 import { emptyShelf } from '../storage/shelf';
 import type { Workspace } from '../workspace';
 import { exchange } from './exchange';
+import { watch } from './watching';
 
 /** The live channel usually prompts a sync. This catches whatever it missed. */
 const QUIET_INTERVAL_MS = 2 * MINUTE_MS;
@@ -14,6 +17,8 @@ export interface Sync {
   run: () => Promise<void>;
   /** Runs `work` while no sync does, in any tab. */
   between: (work: () => Promise<void>) => Promise<void>;
+  /** Why syncing keeps failing although the server can be reached, if it does. */
+  failure: Atom<Refusal | null>;
   /** Keeps a complaint on the device, however old, until the returned function is called. */
   watch: (complaintId: string) => () => void;
 }
@@ -21,25 +26,30 @@ export interface Sync {
 export function createSync(workspace: Workspace): Sync {
   const { platform, store, state, isOnline, signal, events } = workspace;
   const lockName = `${store.get(state.user).id}/sync`;
-  const watchedIds: string[] = [];
+  const failure = atom<Refusal | null>(null);
   let queued: Promise<void> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
 
   async function attempt(): Promise<void> {
     const unsentBefore = store.get(state.unsent).length;
-    try {
-      await exchange(workspace, watchedIds);
-      const sent = unsentBefore - store.get(state.unsent).length;
-      if (failures > 0 && sent > 0) events.emit('caughtUp', sent);
-      failures = 0;
-      store.set(isOnline, true);
-    } catch (error) {
-      failures += 1;
-      if (error instanceof Unreachable) store.set(isOnline, false);
-      const mayReadNothing = error instanceof RefusalError && error.refusal.status === 403;
-      if (mayReadNothing) await emptyShelf(workspace.documents);
-    }
+    await exchange(workspace);
+    const sent = unsentBefore - store.get(state.unsent).length;
+    if (failures > 0 && sent > 0) events.emit('caughtUp', sent);
+    failures = 0;
+    store.set(isOnline, true);
+    store.set(failure, null);
+  }
+
+  async function onFailure(error: unknown): Promise<void> {
+    failures += 1;
+    const isOffline = error instanceof Unreachable;
+    const reason = error instanceof RefusalError ? error.refusal : refuse('app-fault');
+    store.set(isOnline, !isOffline);
+    store.set(failure, isOffline || failures === 1 ? null : reason);
+
+    const mayReadNothing = reason.status === 403;
+    if (mayReadNothing) await emptyShelf(workspace.documents).catch(noop);
   }
 
   function scheduleNext(): void {
@@ -57,7 +67,7 @@ export function createSync(workspace: Workspace): Sync {
     queued ??= between(async () => {
       queued = undefined;
       clearTimeout(timer);
-      await attempt().finally(scheduleNext);
+      await attempt().catch(onFailure).finally(scheduleNext);
     });
     return queued;
   }
@@ -66,9 +76,7 @@ export function createSync(workspace: Workspace): Sync {
   return {
     run,
     between,
-    watch(complaintId) {
-      watchedIds.push(complaintId);
-      return () => watchedIds.splice(watchedIds.indexOf(complaintId), 1);
-    },
+    failure,
+    watch: (complaintId) => watch(workspace.watches, platform.newId(), complaintId),
   };
 }

@@ -10,16 +10,18 @@ import { Tap } from '../kit/tap';
 import { useSession } from '../session/context';
 import { useIsOnline } from '../session/state';
 import { useTimes } from '../time/use-times';
+import { useSyncTroubleCount } from './sync-trouble';
 import { useUnsent } from './use-unsent';
 
 function summarise(
   { pending, stuck }: ReturnType<typeof useUnsent>,
+  troubles: number,
   isOnline: boolean,
   syncedAt: string,
 ): ComponentProps<typeof Badge> {
-  if (stuck.count > 0) {
+  if (stuck.count + troubles > 0) {
     return {
-      label: `Needs attention (${stuck.count})`,
+      label: `Needs attention (${stuck.count + troubles})`,
       tone: 'danger',
       icon: TriangleAlert,
       solid: true,
@@ -40,7 +42,7 @@ export function SyncLine(): ReactNode {
   const syncedAt = useTimes().clock(useAtomValue(session.profile).serverTime);
   return (
     <Tap onPress={() => router.navigate('/sync')} style={{ alignItems: 'center' }}>
-      <Badge {...summarise(unsent, useIsOnline(), syncedAt)} />
+      <Badge {...summarise(unsent, useSyncTroubleCount(), useIsOnline(), syncedAt)} />
     </Tap>
   );
 }

@@ -12,6 +12,7 @@ import { useSession } from '../session/context';
 import { useIsOnline } from '../session/state';
 import { Screen } from '../shell/screen';
 import { useTimes } from '../time/use-times';
+import { SyncTrouble, useSyncTroubleCount } from './sync-trouble';
 import { UnsentEntry } from './unsent-entry';
 import { UnsentUpload } from './unsent-upload';
 import { useUnsent, type Pile } from './use-unsent';
@@ -57,6 +58,7 @@ export function SyncScreen(): ReactNode {
   const { profile, media, sync } = useSession();
   const syncedAt = useTimes().moment(useAtomValue(profile).serverTime);
   const { pending, stuck } = useUnsent();
+  const troubles = useSyncTroubleCount();
 
   function syncNow(): Promise<void> {
     void media.send();
@@ -69,7 +71,8 @@ export function SyncScreen(): ReactNode {
       subtitle={`Last contact with the server: ${syncedAt}`}
       footer={<Button label="Sync now" look="main" icon={RefreshCw} onPress={syncNow} />}
     >
-      {pending.count + stuck.count === 0 && (
+      <SyncTrouble />
+      {pending.count + stuck.count + troubles === 0 && (
         <EmptyState
           icon={CloudCheck}
           title="Nothing is waiting"

@@ -11,6 +11,11 @@ export function useSyncToasts(): void {
       events.on('turnedDown', (entry) => {
         toast.error(entry.refusal?.detail ?? 'Needs attention', { description: titleOf(entry) });
       }),
+      events.on('held', () => {
+        toast.warning('Work held for a supervisor', {
+          description: 'The complaint was reassigned or closed. See Sync.',
+        });
+      }),
       events.on('caughtUp', (count) => {
         toast.success(count === 1 ? '1 item synced' : `${count} items synced`);
       }),
