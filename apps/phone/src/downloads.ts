@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 /** The receiving app may read a file after the share sheet closes, so it stays until the next. */
-function replaceLastDownload(name: string): File {
+export function replaceLastDownload(name: string): File {
   const folder = new Directory(Paths.cache, 'downloads');
   if (folder.exists) folder.delete();
   const file = new File(folder, name);

@@ -99,7 +99,7 @@ export async function addInstalledBase(services: Services): Promise<Site[]> {
       insert('customers', customer),
       insert('units', unit),
     ]);
-    journal.record([{ action: 'editUnit', changes }], { actorId: sampleId('user', 'admin') });
+    journal.record([{ action: 'importRows', changes }], { actorId: sampleId('user', 'admin') });
   });
   return sites;
 }
