@@ -61,9 +61,7 @@ describe.each(platforms)('the %s bundle', (platform) => {
 
   test('holds no browser adapter, stand-in, test or server code', () => {
     expect(pathsLike(/^\/(apps\/(web|server)|dev|e2e|bench)\/|\.test\.tsx?$/)).toEqual([]);
-    expect(
-      pathsLike(/\/node_modules\/(barcode-detector|html2canvas-pro|leaflet|react-native-web)\//),
-    ).toEqual([]);
+    expect(pathsLike(/\/node_modules\/(zxing-wasm|leaflet|react-native-web)\//)).toEqual([]);
   });
 
   test('uses nothing that Hermes lacks', () => {

@@ -19,6 +19,7 @@ export function standInDevice(serverUrl: string) {
     captureView: outside.drawSignature,
     DateInput,
     Map: null,
+    Scanner: Blank,
     downloads: { save: async () => {} },
     print: jest.fn(async () => {}),
     pickSpreadsheet: async () => undefined,

@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 import { start } from '@fsc/screens';
-import { captureRef } from 'react-native-view-shot';
 import { alerts } from './alerts';
+import { captureView } from './capture-view';
 import { DateInput } from './date-input';
 import { downloads } from './downloads';
 import { links } from './links';
@@ -18,7 +18,7 @@ if (isSecureContext) {
   start({
     platform,
     alerts,
-    captureView: (view, size) => captureRef(view, { ...size, format: 'png', result: 'base64' }),
+    captureView,
     downloads,
     print,
     pickSpreadsheet,

@@ -1,6 +1,7 @@
-import type { ScannerProblem, ScannerProps } from '@fsc/screens/device/scanner';
+import type { ScannerProps } from '@fsc/screens/device/scanner';
 import { delay, noop } from 'es-toolkit';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { statusAfter } from './media/viewfinder';
 
 declare global {
   /** From the Image Capture standard, which TypeScript's DOM types cover only in part. */
@@ -12,12 +13,7 @@ declare global {
 const PAUSE_BETWEEN_FRAMES_MS = 120;
 const REAR_CAMERA = { video: { facingMode: 'environment', width: 1280, height: 720 } };
 
-function problemOf(error: unknown): ScannerProblem {
-  const isDenied = error instanceof DOMException && error.name === 'NotAllowedError';
-  return isDenied ? 'denied' : 'unavailable';
-}
-
-export function Scanner({ torch, onTorchFound, onRead, onProblem }: ScannerProps): ReactNode {
+export function Scanner({ torch, onTorchFound, onRead, onStatus }: ScannerProps): ReactNode {
   const videoRef = useRef<HTMLVideoElement>(null);
   const [track, setTrack] = useState<MediaStreamTrack>();
 
@@ -44,18 +40,29 @@ export function Scanner({ torch, onTorchFound, onRead, onProblem }: ScannerProps
       }
     }
 
-    scan().catch((error: unknown) => onProblem(problemOf(error)));
+    scan().catch((error: unknown) => onStatus(statusAfter(error)));
     return () => {
       isOpen = false;
     };
-  }, [onTorchFound, onRead, onProblem]);
+  }, [onTorchFound, onRead, onStatus]);
 
   useEffect(() => {
     // A torch that will not light is no reason to stop scanning.
     track?.applyConstraints({ advanced: [{ torch }] }).catch(noop);
   }, [track, torch]);
 
-  return <video ref={videoRef} aria-label="Camera" autoPlay muted playsInline style={fill} />;
+  return (
+    <video
+      ref={videoRef}
+      aria-label="Camera"
+      autoPlay
+      muted
+      playsInline
+      onPlaying={() => onStatus('ready')}
+      onEnded={() => onStatus('unavailable')}
+      style={fill}
+    />
+  );
 }
 
 const fill = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;

@@ -1,39 +1,21 @@
 import { VIDEO_BITS_PER_SECOND, type ViewfinderProps } from '@fsc/screens/device/media';
 import { File } from 'expo-file-system';
-import { useEffect, useImperativeHandle, useSyncExternalStore, type ReactNode } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { useImperativeHandle, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Camera,
   CommonResolutions,
-  useCameraDevice,
-  useCameraPermission,
   useMicrophonePermission,
   usePhotoOutput,
   useVideoOutput,
-  type PermissionState,
 } from 'react-native-vision-camera';
 import { deviceFile } from './files';
 import { record } from './record';
-
-function watchAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-function useAskOnce(
-  { canRequestPermission, requestPermission }: PermissionState,
-  isNeeded: boolean,
-): void {
-  useEffect(() => {
-    if (isNeeded && canRequestPermission) void requestPermission();
-  }, [isNeeded, canRequestPermission, requestPermission]);
-}
+import { useAskOnce, useRearCamera } from './use-rear-camera';
 
 export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode {
-  const camera = useCameraPermission();
+  const { device, cameraProps } = useRearCamera(onStatus);
   const microphone = useMicrophonePermission();
-  const device = useCameraDevice('back');
-  const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
 
   // iOS would otherwise make HEIC and MOV, which many desks cannot show.
   const photos = usePhotoOutput({
@@ -48,13 +30,7 @@ export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode 
     enableAudio: microphone.hasPermission,
   });
 
-  useAskOnce(camera, true);
-  useAskOnce(microphone, camera.hasPermission && mode === 'video');
-
-  useEffect(() => {
-    if (!camera.hasPermission) onStatus('denied');
-    else onStatus(device ? 'starting' : 'unavailable');
-  }, [camera.hasPermission, device, onStatus]);
+  useAskOnce(microphone, device !== undefined && mode === 'video');
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -68,18 +44,15 @@ export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode 
     },
   }));
 
-  if (!camera.hasPermission || !device) return null;
+  if (!device) return null;
   return (
     <Camera
       device={device}
-      isActive={isInFront}
+      {...cameraProps}
       outputs={[mode === 'photo' ? photos : videos]}
       resizeMode="contain"
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
-      onStarted={() => onStatus('ready')}
-      onStopped={() => onStatus('starting')}
-      onError={() => onStatus('unavailable')}
       style={StyleSheet.absoluteFill}
     />
   );

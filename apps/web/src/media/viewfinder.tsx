@@ -11,7 +11,7 @@ function openCamera(mode: ViewfinderProps['mode']): Promise<MediaStream> {
   return mode === 'video' ? open(true).catch(() => open(false)) : open(false);
 }
 
-function statusAfter(error: unknown): CameraStatus {
+export function statusAfter(error: unknown): CameraStatus {
   return error instanceof Error && error.name === 'NotAllowedError' ? 'denied' : 'unavailable';
 }
 

@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, useWindowDimensions } from 'react-native';
 
 const light = {
   ground: '#F1F2F6',
@@ -73,8 +74,14 @@ export const type = {
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
 } as const;
 
+function watchAppearance(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+/** In a browser, `useColorScheme` misses a change in any component that its parent redraws first. */
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useSyncExternalStore(watchAppearance, () => Appearance.getColorScheme() === 'dark');
 }
 
 export function useColours(): Colours {

@@ -6,15 +6,17 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDevice } from '../device/context';
-import type { ScannerProblem, ScannerProps } from '../device/scanner';
+import type { CameraStatus } from '../device/media';
+import type { ScannerProps } from '../device/scanner';
+import { Badge } from '../kit/badge';
 import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
 import { Sheet } from '../kit/sheet';
-import { EmptyState } from '../kit/states';
+import { EmptyState, Loading } from '../kit/states';
 import { Detail } from '../kit/text';
 import { radius, space, useColours } from '../kit/theme';
 
-const problems: Record<ScannerProblem, { title: string; text: string }> = {
+const problems: Partial<Record<CameraStatus, { title: string; text: string }>> = {
   denied: {
     title: 'Camera not allowed',
     text: 'Allow the camera in settings to scan, or type the serial.',
@@ -25,21 +27,39 @@ const problems: Record<ScannerProblem, { title: string; text: string }> = {
   },
 };
 
-function Viewfinder(props: Pick<ScannerProps, 'onRead' | 'onProblem'>): ReactNode {
+/** The scanner stays mounted behind a problem, so it starts as soon as the camera is allowed. */
+function Viewfinder({
+  onRead,
+  onClose,
+}: Pick<ScannerProps & Props, 'onRead' | 'onClose'>): ReactNode {
   const { Scanner } = useDevice();
-  const backgroundColor = useColours().neutralTint;
+  const backgroundColor = useColours().ground;
+  const [status, setStatus] = useState<CameraStatus>('starting');
   const [hasTorch, setHasTorch] = useState(false);
   const [torch, setTorch] = useState(false);
+  const problem = problems[status];
+
   return (
     <View style={[styles.viewfinder, { backgroundColor }]}>
-      <Scanner {...props} torch={torch} onTorchFound={setHasTorch} />
-      {hasTorch && (
-        <View style={styles.torch}>
-          <Button
-            label={torch ? 'Torch off' : 'Torch on'}
-            icon={Flashlight}
-            onPress={() => setTorch(!torch)}
-          />
+      <View style={[StyleSheet.absoluteFill, problem && styles.hidden]}>
+        <Scanner torch={torch} onTorchFound={setHasTorch} onRead={onRead} onStatus={setStatus} />
+      </View>
+      {status === 'starting' && <Loading label="Starting the camera" />}
+      {problem && (
+        <EmptyState icon={CameraOff} {...problem}>
+          <Button label="Type the serial" onPress={onClose} />
+        </EmptyState>
+      )}
+      {status === 'ready' && (
+        <View style={styles.overlay}>
+          <Badge label="Point the camera at the barcode" />
+          {hasTorch && (
+            <Button
+              label={torch ? 'Torch off' : 'Torch on'}
+              icon={Flashlight}
+              onPress={() => setTorch(!torch)}
+            />
+          )}
         </View>
       )}
     </View>
@@ -57,9 +77,11 @@ function Offers({ readings, onAccept }: OffersProps): ReactNode {
   const latest = readings.at(-1);
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.offers}>
-      <Detail centred aria-live="polite">
-        {serials.length > 0 ? 'Check it against the label.' : 'Point the camera at the barcode.'}
-      </Detail>
+      {serials.length > 0 && (
+        <Detail role="status" centred>
+          Check it against the label.
+        </Detail>
+      )}
       {serials.map((serial) => (
         <Button key={serial} label={`Use ${serial}`} look="main" onPress={() => onAccept(serial)} />
       ))}
@@ -82,30 +104,33 @@ interface Props extends Pick<OffersProps, 'onAccept'> {
 
 /** Shows what the camera read, and hands over only the serial that is tapped. */
 export function ScanSheet({ title, onAccept, onClose }: Props): ReactNode {
-  const [problem, setProblem] = useState<ScannerProblem>();
   const [readings, setReadings] = useState<LabelReading[]>([]);
   const [onRead] = useState(() =>
     whenSteady((text) => setReadings((earlier) => [...earlier, readLabel(text)])),
   );
 
   return (
-    <Sheet title={title} tall={!problem} onClose={onClose}>
-      {problem ? (
-        <EmptyState icon={CameraOff} {...problems[problem]}>
-          <Button label="Type the serial" onPress={onClose} />
-        </EmptyState>
-      ) : (
-        <>
-          <Viewfinder onRead={onRead} onProblem={setProblem} />
-          <Offers readings={readings} onAccept={onAccept} />
-        </>
-      )}
+    <Sheet title={title} tall onClose={onClose}>
+      <Viewfinder onRead={onRead} onClose={onClose} />
+      <Offers readings={readings} onAccept={onAccept} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { height: '56%', borderRadius: radius.group, overflow: 'hidden' },
-  torch: { position: 'absolute', right: space.m, bottom: space.m },
+  viewfinder: {
+    minHeight: '56%',
+    justifyContent: 'center',
+    borderRadius: radius.group,
+    overflow: 'hidden',
+  },
+  hidden: { opacity: 0 },
+  overlay: {
+    position: 'absolute',
+    bottom: space.m,
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: space.s,
+  },
   offers: { gap: space.s },
 });
