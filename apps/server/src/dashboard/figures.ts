@@ -15,8 +15,6 @@ export interface Frame {
 }
 
 interface Counted {
-  /** The index of a slice or band. One with no complaints has no row. */
-  index: number;
   count: number;
 }
 
@@ -26,36 +24,43 @@ export interface Resolved extends Counted {
   fixedFirstTime: number;
 }
 
-export function countAt(rows: Counted[], index: number): number {
-  return rows.find((row) => row.index === index)?.count ?? 0;
-}
+type Time = 'created_at' | 'resolved_at';
 
 /** A week in one region and a year in all of them need different plans. */
 function ask<Row extends object>({ db }: Frame, query: Sql): Promise<Row[]> {
   return db.rows<Row>(query, { planEachTime: true });
 }
 
-function factsWithin({ inScope, edges }: Frame, time: 'created_at' | 'resolved_at'): Sql {
+function factsWithin({ inScope, edges }: Frame, time: Time): Sql {
   return sql`
     complaint_facts c
     where ${inScope} and c.${raw(time)} >= ${edges[0]} and c.${raw(time)} < ${edges.at(-1)}`;
 }
 
-export function countOpened(frame: Frame): Promise<Counted[]> {
+/** A row for each slice. A range scan for each is twice as fast as grouping one scan of them all. */
+function countBySlice<Row extends Counted>(frame: Frame, time: Time, counts: Sql): Promise<Row[]> {
+  const { inScope, edges } = frame;
   const query = sql`
-    select width_bucket(c.created_at, ${frame.edges}::timestamptz[]) - 1 as index, count(*)
-    from ${factsWithin(frame, 'created_at')} group by 1`;
+    select counts.*
+    from unnest(${edges.slice(0, -1)}::timestamptz[], ${edges.slice(1)}::timestamptz[])
+      slice (since, until),
+    lateral (
+      select ${counts} from complaint_facts c
+      where ${inScope} and c.${raw(time)} >= since and c.${raw(time)} < until) counts
+    order by since`;
   return ask(frame, query);
 }
 
+export function countOpened(frame: Frame): Promise<Counted[]> {
+  return countBySlice(frame, 'created_at', sql`count(*)`);
+}
+
 export function countResolved(frame: Frame): Promise<Resolved[]> {
-  const query = sql`
-    select width_bucket(c.resolved_at, ${frame.edges}::timestamptz[]) - 1 as index, count(*),
-      count(*) filter (where c.sla_met) as "slaMet",
-      count(c.first_time_fix) as visited,
-      count(*) filter (where c.first_time_fix) as "fixedFirstTime"
-    from ${factsWithin(frame, 'resolved_at')} group by 1`;
-  return ask(frame, query);
+  const counts = sql`
+    count(*), count(*) filter (where c.sla_met) as "slaMet",
+    count(c.first_time_fix) as visited,
+    count(*) filter (where c.first_time_fix) as "fixedFirstTime"`;
+  return countBySlice(frame, 'resolved_at', counts);
 }
 
 export async function medianHoursToResolve(frame: Frame): Promise<number | null> {
@@ -78,8 +83,11 @@ export async function backlogByAge(
   const query = sql`
     select ${starts.length} - width_bucket(c.created_at, ${starts}::timestamptz[]) as index, count(*)
     from complaint_facts c where ${frame.inScope} and c.resolved_at is null group by 1`;
-  const rows = await ask<Counted>(frame, query);
-  return bands.map((band, index) => ({ ...band, count: countAt(rows, index) }));
+  const rows = await ask<Counted & { index: number }>(frame, query);
+  return bands.map((band, index) => ({
+    ...band,
+    count: rows.find((row) => row.index === index)?.count ?? 0,
+  }));
 }
 
 /**

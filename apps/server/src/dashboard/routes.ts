@@ -17,7 +17,6 @@ import { readableBy } from '../access/scope-sql';
 import type { Services } from '../services';
 import {
   backlogByAge,
-  countAt,
   countOpened,
   countResolved,
   failuresByModel,
@@ -55,8 +54,8 @@ async function dashboardFor(
     resolved: total('count'),
     trend: slices.map((slice, index) => ({
       ...slice,
-      opened: countAt(opened, index),
-      resolved: countAt(resolved, index),
+      opened: opened[index]?.count ?? 0,
+      resolved: resolved[index]?.count ?? 0,
     })),
     backlog,
     sla: { met: total('slaMet'), missed: total('count') - total('slaMet') },
