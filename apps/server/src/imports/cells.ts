@@ -26,9 +26,9 @@ export function keyOf(text: string): string {
 
 /** A cell's value, without what was added to it for a spreadsheet's sake. */
 export function valueOfCell(cell: string, { type }: Column): string {
-  const text = withoutFormulaGuard(tidy(cell));
-  if (type === 'text') return text;
-  if (type === 'code') return text.replace(KEPT_AS_TEXT, '$1$2');
+  const text = tidy(cell);
+  if (type === 'text') return withoutFormulaGuard(text);
+  if (type === 'code') return withoutFormulaGuard(text.replace(KEPT_AS_TEXT, '$1$2'));
   return NOTHING.test(text) ? '' : text;
 }
 

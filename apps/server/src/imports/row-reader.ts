@@ -57,11 +57,12 @@ export function rowReader<Fields>(reading: Reading<Fields>): (row: SheetRow) => 
 
     const input: Record<string, string> = {};
     for (const column of columns) {
-      const value = valueOfCell(table.cell(row, column), column);
+      const cell = table.cell(row, column);
+      const value = valueOfCell(cell, column);
       if (value === '') continue;
 
       const day = dateReaders.get(column)?.(value);
-      const fault = day === AMBIGUOUS ? ASK_DATE_ORDER : damageTo(value, column);
+      const fault = day === AMBIGUOUS ? ASK_DATE_ORDER : damageTo(cell, column);
       if (fault) read.faults[column.name] = fault;
       read.cells[column.name] = value;
       input[column.name] = typeof day === 'string' ? day : value;

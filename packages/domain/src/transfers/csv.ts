@@ -3,15 +3,15 @@ export type CsvValue = string | number | boolean | null | undefined;
 /** Tells Excel that the file is UTF-8. */
 export const BYTE_ORDER_MARK = '\ufeff';
 
-/** Text that a spreadsheet would run as a formula, after any apostrophes that it starts with. */
-const FORMULA = /^'*[=+\-@\t\r＝＋－＠]/;
+/** Text that a spreadsheet would run as a formula, or an import would take for a spoiled cell. */
+const NEEDS_GUARD = /^'*([=+\-@\t\r＝＋－＠]|#[A-Z/#]{3}|\?\?)/;
 
 /** Some spreadsheets split on semicolons or tabs, which would start a new cell mid-text. */
 const NEEDS_QUOTES = /[",;\t\r\n]/;
 
 function csvCell(value: CsvValue): string {
   if (typeof value !== 'string') return String(value ?? '');
-  const text = FORMULA.test(value) ? `'${value}` : value;
+  const text = NEEDS_GUARD.test(value) ? `'${value}` : value;
   return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
@@ -22,5 +22,5 @@ export function csvLines(rows: CsvValue[][]): string {
 
 /** Takes off the apostrophe that `csvLines` put on. */
 export function withoutFormulaGuard(cell: string): string {
-  return cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
+  return cell.startsWith("'") && NEEDS_GUARD.test(cell) ? cell.slice(1) : cell;
 }

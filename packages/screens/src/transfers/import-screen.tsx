@@ -85,7 +85,10 @@ function MainButton({ flow }: { flow: ImportFlow }): ReactNode {
   const actions: Record<Stage, { label: string; onPress: () => unknown }> = {
     choosing: { label: 'Choose a file', onPress: () => void flow.chooseFile() },
     answering: { label: 'Check again', onPress: flow.check },
-    refused: { label: 'Choose the corrected file', onPress: () => void flow.chooseFile() },
+    refused: {
+      label: 'Choose the corrected file',
+      onPress: () => void flow.chooseFile(flow.options),
+    },
     'up to date': { label: 'Done', onPress: goBack },
     ready: { label: `Import ${counted(created + updated, 'row')}`, onPress: flow.save },
     saved: { label: 'Done', onPress: goBack },

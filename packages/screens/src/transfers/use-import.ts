@@ -25,7 +25,8 @@ interface State {
 }
 
 export interface ImportFlow extends State {
-  chooseFile: () => Promise<void>;
+  /** A corrected file takes the answers that were given for the last one. */
+  chooseFile: (answers?: ImportOptions) => Promise<void>;
   answer: (answers: ImportOptions) => void;
   check: () => Promise<void>;
   save: () => Promise<void>;
@@ -59,7 +60,7 @@ export function useImport(kind: ImportKind): ImportFlow {
     if (result.saved) void sync();
   }
 
-  async function chooseFile(): Promise<void> {
+  async function chooseFile(options: ImportOptions = {}): Promise<void> {
     const picked = await pickSpreadsheet();
     if (!picked) return;
     if (picked.sizeBytes > importLimits.fileBytes) {
@@ -69,8 +70,8 @@ export function useImport(kind: ImportKind): ImportFlow {
     const bytes = await picked.read().catch(() => undefined);
     if (!bytes) return setState({ options: {}, refusal: refuse('unreadable-file') });
     const file = { name: picked.name, bytes };
-    setState({ file, options: {} });
-    await send(file, { dryRun: true });
+    setState({ file, options });
+    await send(file, { ...options, dryRun: true });
   }
 
   return {

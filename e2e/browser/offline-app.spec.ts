@@ -1,0 +1,123 @@
+import { execFile } from 'node:child_process';
+import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { expect, type Page } from '@playwright/test';
+import { complaintId } from '../support/sample';
+import { startServer } from '../support/server';
+import { button, expectAllSent, field, openTab, syncLine, tap, text } from './actions';
+import { test as base, webApp } from './fixtures';
+import { goOffline, goOnline } from './network';
+
+const id = complaintId('inProgress');
+
+/** The server has a copy of the build to itself, which a test may replace. */
+const test = base.extend<{ release: string }>({
+  // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  release: async ({}, provide) => {
+    const folder = await mkdtemp(path.join(tmpdir(), 'field-service-web-'));
+    await cp(webApp, folder, { recursive: true });
+    await provide(folder);
+    await rm(folder, { recursive: true });
+  },
+  server: async ({ release }, provide) => {
+    const server = await startServer({ webApp: release });
+    await provide(server);
+    await server.stop();
+  },
+});
+
+const onComplaint = { path: `/complaints/${id}`, serviceWorkers: 'allow' } as const;
+
+function expectCached(page: Page) {
+  return expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe('activated');
+}
+
+async function typeLog(page: Page, details: string) {
+  await openTab(page, 'Work log');
+  await tap(page, 'Add entry');
+  await field(page, 'Details').fill(details);
+}
+
+/** Replaces the build with one whose main bundle has other code, and so another name. */
+async function publishNextRelease(folder: string) {
+  const page = path.join(folder, 'index.html');
+  const html = await readFile(page, 'utf8');
+  const [bundle] = /_expo\/[^"]+main-\w+\.js/.exec(html);
+  const next = bundle.replace(/\w+\.js/, `${'2'.repeat(32)}.js`);
+
+  const code = await readFile(path.join(folder, bundle), 'utf8');
+  await writeFile(path.join(folder, next), `globalThis.release = 2;${code}`);
+  await rm(path.join(folder, bundle));
+  await writeFile(page, html.replace(bundle, next));
+  await promisify(execFile)('npm', ['run', 'postbuild', '-w', '@fsc/web', '--', folder]);
+}
+
+test('the built app reloads with no network, with its scanner and unsent work', async ({
+  open,
+  server,
+  release,
+}) => {
+  const page = await open('technician', onComplaint);
+  await expectCached(page);
+  await goOffline(page);
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+  await typeLog(page, 'Written with no signal');
+  await tap(page, 'Save entry');
+  await expect(syncLine(page)).toHaveText(/1 pending sync/);
+
+  let requestsServed = 0;
+  server.app.server.on('request', ({ url }) => (requestsServed += url === '/sw.js' ? 0 : 1));
+  await page.reload();
+  await openTab(page, 'Work log');
+  await expect(text(page, 'Written with no signal')).toBeVisible();
+
+  const isThere = (file: string) =>
+    page.evaluate(
+      (url) =>
+        fetch(url).then(
+          ({ ok }) => ok,
+          () => false,
+        ),
+      `/${file}`,
+    );
+  const code = (await readdir(release, { recursive: true })).filter((name) =>
+    /^_expo.*\.js$|\.wasm$/.test(name),
+  );
+  expect(code).toContainEqual(expect.stringMatching(/wasm$/));
+  for (const file of code) expect(await isThere(file), file).toBe(true);
+  expect(await isThere('api/openapi.json')).toBe(false);
+  expect(requestsServed).toBe(0);
+
+  await goOnline(page);
+  await expectAllSent(page);
+  const { workLogs } = await (await server.as('admin')).complaint(id);
+  expect(workLogs.at(-1).text).toBe('Written with no signal');
+});
+
+test('a new release waits for the user, and loses nothing', async ({ open, release }) => {
+  const page = await open('technician', onComplaint);
+  await expectCached(page);
+  await typeLog(page, 'Typed while the release arrived');
+
+  await publishNextRelease(release);
+  await goOffline(page);
+  await goOnline(page);
+  await expect(text(page, 'A new version is ready')).toBeVisible();
+  expect(await page.evaluate(() => globalThis.release)).toBeUndefined();
+
+  await goOffline(page);
+  await tap(page, 'Save entry');
+  await expect(syncLine(page)).toHaveText(/1 pending sync/);
+  await Promise.all([page.waitForEvent('load'), tap(page, 'Reload')]);
+
+  expect(await page.evaluate(() => globalThis.release)).toBe(2);
+  await openTab(page, 'Work log');
+  await expect(text(page, 'Typed while the release arrived')).toBeVisible();
+  await expect(button(page, 'Reload')).toBeHidden();
+  await goOnline(page);
+  await expectAllSent(page);
+});

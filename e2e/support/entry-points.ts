@@ -1,0 +1,67 @@
+import { execFile, spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import { createDatabaseIfMissing } from '@fsc/dev/databases';
+import { pickBy } from 'es-toolkit';
+import { scratchSettings } from './template';
+
+/** Where an operator runs a command: a folder with no `.env`, and the settings that they gave. */
+export interface Shell {
+  cwd: string;
+  settings: Record<string, string | undefined>;
+}
+
+const entries = { start: 'main.ts', admin: 'admin/main.ts' };
+
+function invocation({ cwd, settings }: Shell, script: keyof typeof entries, args: string[]) {
+  const entry = fileURLToPath(new URL(`../../apps/server/src/${entries[script]}`, import.meta.url));
+  const machine = pickBy(process.env, (_value, name) => /^(PATH|HOME|TMPDIR|PG\w+)$/.test(name));
+  const argv = ['--import', import.meta.resolve('tsx'), entry, ...args];
+  return [process.execPath, argv, { cwd, env: { ...machine, ...settings } }] as const;
+}
+
+/** Runs the entry point of `npm start` or `npm run admin` to its end. */
+export function runScript(shell: Shell, script: keyof typeof entries, ...args: string[]) {
+  return new Promise<{ code: number; stdout: string; stderr: string }>((resolve) => {
+    const child = execFile(...invocation(shell, script, args), (_error, stdout, stderr) =>
+      resolve({ code: child.exitCode, stdout, stderr }),
+    );
+  });
+}
+
+/** Starts the entry point of `npm start`, and waits until it listens. */
+export async function startProduction(shell: Shell) {
+  const child = spawn(...invocation(shell, 'start', []));
+  const exited = once(child, 'exit');
+  child.stderr.pipe(process.stderr);
+
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      const address = /listening at (http:[^"]+)/.exec(line)?.[1];
+      if (address) resolve(address);
+    });
+    child.once('exit', () => reject(new Error('The server stopped before it listened')));
+  });
+
+  async function stop() {
+    child.kill();
+    const [code] = await exited;
+    return code;
+  }
+  return { url, pid: child.pid, stop };
+}
+
+/** An empty database, and the settings that the operations page asks for. */
+export async function newInstallation() {
+  const { settings: scratch, remove } = await scratchSettings();
+  await createDatabaseIfMissing(scratch.databaseUrl);
+  const settings = {
+    DATABASE_URL: scratch.databaseUrl,
+    TOKEN_SECRET: randomBytes(32).toString('hex'),
+    ORG_TIME_ZONE: 'Asia/Kolkata',
+    PORT: '0',
+  };
+  return { cwd: scratch.mediaDir, settings, remove };
+}
