@@ -1,4 +1,4 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { newInstallation, runScript, startProduction, type Shell } from '../support/entry-points';
@@ -16,6 +16,7 @@ import {
   tap,
   text,
 } from './actions';
+import { chooseFile, download } from './files';
 import { DESK, test as base } from './fixtures';
 
 const OWN_PASSWORD = 'a password of my own';
@@ -52,16 +53,6 @@ async function signInFirstTime(page: Page, username: string, password: string) {
   await field(page, 'New password').fill(OWN_PASSWORD);
   await tap(page, 'Change password');
   await expectAllSent(page);
-}
-
-async function chooseFile(page: Page, action: string, name: string, buffer: Buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, action)]);
-  await chooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
-}
-
-async function download(page: Page, action: string | RegExp) {
-  const [file] = await Promise.all([page.waitForEvent('download'), tap(page, action)]);
-  return readFile(await file.path(), 'utf8');
 }
 
 test('an organisation goes live from an empty database', async ({ shell, server, open }) => {

@@ -1,4 +1,4 @@
-import { filterParams, type ComplaintFilters } from '@fsc/domain/search/filters';
+import { filterQuery, type ComplaintFilters } from '@fsc/domain/search/filters';
 import { dayOf } from '@fsc/domain/time/calendar';
 import { kindLabels, mayExport, type ExportKind } from '@fsc/domain/transfers/kinds';
 import Download from 'lucide-react-native/icons/download';
@@ -26,9 +26,8 @@ function ExportRow({ kind, filters = {} }: Omit<Props, 'kinds'> & { kind: Export
   async function save(): Promise<void> {
     if (isBusy) return;
     setBusy(true);
-    const query = new URLSearchParams(filterParams(filters)).toString();
     const name = `${kind}-${dayOf(now(), timeZone)}.csv`;
-    await report(download(`/api/exports/${kind}.csv?${query}`, name));
+    await report(download(`/api/exports/${kind}.csv?${filterQuery(filters)}`, name));
     setBusy(false);
   }
 
