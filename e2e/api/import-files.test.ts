@@ -142,7 +142,7 @@ test('a file that cannot be read, or is past a limit, gets a sentence that says 
   const cases: [file: string | Uint8Array, status: number, detail: string][] = [
     ['', 400, 'The file is empty'],
     ['code,name\nA,"Gland\nB,Clamp', 400, 'Row 2 opens a quotation mark'],
-    [Buffer.from('code,name\nA,\xc7\xe8\xeb\xe5', 'latin1'), 400, 'Save it as CSV UTF-8'],
+    [Buffer.from('code,name\nA,\xc7\xe8\xeb\xe5', 'latin1'), 422, 'as CSV UTF-8'],
     [Buffer.from('d0cf11e0a1b11ae100000000', 'hex'), 400, 'Save it as CSV or as .xlsx'],
     [book.subarray(0, book.length - 40), 400, 'cannot be read'],
     [zipSync({ 'content.xml': strToU8('<a/>') }), 400, 'cannot be read'],

@@ -120,7 +120,7 @@ test('one bad row stops the whole file, and every error is named', async ({ serv
     '306 warrantyEnd: Warranty cannot end before the install date',
     '307 lng: Give both latitude and longitude, or neither',
     '308 warrantyEnd: The cell holds a spreadsheet error, not a value',
-    '308 customerName: Letters were lost when the file was saved',
+    '308 customerName: Letters were lost or garbled when the file was saved',
     '309 null: The row has more cells than the header',
   ]);
   expect([await newSites(server), await importEvents(server)]).toEqual([[], []]);
@@ -186,7 +186,7 @@ test('new users get temporary passwords, once, and the last admin stays', async 
 test('catalogues are added to and corrected, and reach devices', async ({ server, openPhone }) => {
   const admin = await server.as('admin');
   const phone = await openPhone('technician');
-  const models = 'name,warrantyMonths\nhelio 3 kW inverter,84\nSurya 1 kW,0\nSurya 1 kW,0';
+  const models = 'name,warrantyMonths\nhelio 3 kW inverter,84\nSurya 1 kW,0\nSURYA  1 kW,0';
 
   expect((await sendFile(admin, 'models', models)).body.rows).toMatchObject([
     { outcome: 'updated', note: 'Warranty months: 60 → 84' },

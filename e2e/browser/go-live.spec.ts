@@ -63,7 +63,7 @@ test('an organisation goes live from an empty database', async ({ shell, server,
     const settings = { DATABASE_URL: shell.settings.DATABASE_URL };
     const { stdout } = await runScript({ ...shell, settings }, 'admin', 'create-admin', 'Meera');
     await signInFirstTime(desk, 'meera', /Temporary password: (.+)/.exec(stdout)[1]);
-    await desk.getByRole('link', { name: 'Admin' }).click();
+    await tap(desk, 'Admin');
     await tap(desk, /^Regions/);
     await tap(desk, 'New region');
     await field(desk, 'Name').fill('Satara');

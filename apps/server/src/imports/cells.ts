@@ -4,6 +4,10 @@ import { withoutFormulaGuard } from '@fsc/domain/transfers/csv';
 const SPREADSHEET_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|ERROR)!|NAME\?|#{3,})$/;
 const ROUNDED = /^\d([.,]\d+E\+?|E\+)\d+$/i;
 const LOST_LETTERS = /^\?{2}[?\s.,-]*$|\ufffd/;
+
+/** Western words have an accent here and there. Another script, read as Western, is all accents. */
+const MISREAD_SCRIPT = /[\u00a1-\u00ff]{4}/;
+
 const NOTHING = /^(-+|n\/?a|null|nil|none)$/i;
 
 /** `'00123` and `="00123"` are how people make a spreadsheet keep a number as text. */
@@ -21,7 +25,11 @@ export function tidy(text: string): string {
 
 /** What tells one name, code or serial from another. */
 export function keyOf(text: string): string {
-  return tidy(text).toLowerCase();
+  return tidy(text)
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/\p{Pd}/gu, '-')
+    .replace(/[‘’]/g, "'");
 }
 
 /** A cell's value, without what was added to it for a spreadsheet's sake. */
@@ -38,8 +46,8 @@ export function damageTo(value: string, { type }: Column): string | undefined {
   if (type === 'code' && ROUNDED.test(value)) {
     return 'A spreadsheet turned this into scientific notation and lost digits. Format the column as text and enter it again';
   }
-  if (LOST_LETTERS.test(value)) {
-    return 'Letters were lost when the file was saved. Save the original as CSV UTF-8 or as .xlsx';
+  if (LOST_LETTERS.test(value) || MISREAD_SCRIPT.test(value)) {
+    return 'Letters were lost or garbled when the file was saved. Save the original as CSV UTF-8 or as .xlsx';
   }
   return undefined;
 }

@@ -56,7 +56,11 @@ export async function planImport(planning: Planning): Promise<Plan> {
   }
 
   function planRepeat(row: ReadRow<object>, first: SheetRow): RowPlan | Refusal {
-    if (importer.skipsRepeats && isEqual(row.fields, read(first).fields)) {
+    const saysTheSame = isEqual(row.fields, {
+      ...read(first).fields,
+      [keyColumn.name]: keyIn(row),
+    });
+    if (importer.skipsRepeats && saysTheSame) {
       return { changes: [], isSkipped: true, note: `Repeats row ${first.number}` };
     }
     const message = `Row ${first.number} has the same ${keyColumn.label.toLowerCase()}`;

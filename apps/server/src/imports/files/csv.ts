@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { pipeline } from 'node:stream/promises';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { RefusalError } from '@fsc/domain/refusals';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAll } from 'csv-parse/sync';
@@ -24,16 +24,11 @@ const lenient: Options = {
   ignore_last_delimiters: EXCEL_COLUMNS,
 };
 
-/** Western words have an accent here and there. Another script, read as Western, is all accents. */
-const MISREAD_SCRIPT = /[\u00a1-\u00ff]{4}/;
-
+/** A byte-order mark overrules the encoding given. Excel's plain CSV is Windows-1252. */
 function asUtf8(file: Buffer): Buffer {
-  const encoding = getBOMEncoding(file) ?? (isUtf8(file) ? 'utf-8' : 'windows-1252');
-  const text = legacyHookDecode(file, encoding);
-  if (text.slice(0, 16).includes('\0')) throw new RefusalError('unreadable-file');
-  if (encoding === 'windows-1252' && MISREAD_SCRIPT.test(text)) {
-    throw unreadable("The file's text encoding cannot be told. Save it as CSV UTF-8 or as .xlsx");
-  }
+  const text = legacyHookDecode(file, isUtf8(file) ? 'utf-8' : 'windows-1252');
+  const isBinary = text.slice(0, 16).includes('\0');
+  if (isBinary) throw new RefusalError('unreadable-file');
   return Buffer.from(text);
 }
 

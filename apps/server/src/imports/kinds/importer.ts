@@ -45,9 +45,7 @@ export function allOf<Name extends Table>(tx: Queryable, table: Name): Promise<R
 
 /** Punctuation still counts: a 3.5 kW model is not a 35 kW one. */
 function looseKeyOf(name: string): string {
-  return keyOf(name.normalize('NFKC'))
-    .replace(/\s/g, '')
-    .replace(/\p{Pd}/gu, '-');
+  return keyOf(name.normalize('NFKC')).replace(/ |\.$/g, '');
 }
 
 /** A column that names one of the records, in any case or spacing. Its value becomes the record. */

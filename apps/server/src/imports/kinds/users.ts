@@ -20,7 +20,9 @@ interface UserRow {
 }
 
 const roleName = oneOf('Role must be technician, supervisor or admin', roles)
+  .normalize('NFKC')
   .lowercase()
+  .replace(/\.$/, '')
   .replace(/^service engineer$/, 'supervisor')
   .replace(/^administrator$/, 'admin');
 
