@@ -9,7 +9,7 @@ import { closeSocketsWhenOffline } from './network';
 export const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1440, height: 900 };
 
-const webApp = fileURLToPath(new URL('../../apps/web/dist', import.meta.url));
+export const webApp = fileURLToPath(new URL('../../apps/web/dist', import.meta.url));
 
 type Open = (
   username: Username | null,

@@ -15,6 +15,7 @@ import { QueueTiles } from '../queues/queue-tiles';
 import { useRunsDesk } from '../queues/use-queues';
 import { useIsOnline } from '../session/state';
 import { Screen } from '../shell/screen';
+import { ExportButton } from '../transfers/export-button';
 import { ListAddress, type Opener } from './address';
 import { Card } from './card';
 import { CardList } from './card-list';
@@ -53,6 +54,7 @@ export const ComplaintList = memo(function ComplaintList(): ReactNode {
 
   const actions = (cards.length > 0 || query !== '') && (
     <>
+      <ExportButton filters={filters} />
       {runsDesk && (
         <Button
           label="Select several"
