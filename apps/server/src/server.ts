@@ -7,6 +7,7 @@ import { limitRequestRates, limits } from './http/limits';
 import { answerErrorsAsProblems, sendProblem } from './http/problems';
 import { requestLog } from './http/request-log';
 import { sendSecurityHeaders } from './http/security-headers';
+import { drainOnClose } from './http/shutdown';
 import * as features from './routes';
 import type { Services } from './services';
 
@@ -21,8 +22,15 @@ export async function createServer(services: Services): Promise<FastifyInstance>
   sendSecurityHeaders(app, services.settings.organisation.mapTileUrl);
   await app.register(cookie);
   await app.register(compress, { encodings: ['gzip'] });
-  await app.register(websocket, { options: { maxPayload: limits.socketMessageBytes } });
+  await app.register(websocket, {
+    options: { maxPayload: limits.socketMessageBytes },
+    errorHandler(err, socket, request) {
+      request.log.warn({ err }, 'a socket broke the protocol or a limit');
+      socket.close();
+    },
+  });
   answerErrorsAsProblems(app);
+  drainOnClose(app);
 
   await app.register(async (api) => {
     requireAccounts(api, services);

@@ -9,7 +9,7 @@ export const limits = {
   bodyBytes: 4 * MB,
   requestsPerUserPerMinute: 300_000,
   requestsPerAddressPerMinute: 60_000,
-  signInsPerAddressPerMinute: 3000,
+  signInsPerAddressPerMinute: 1200,
   socketMessageBytes: 16 * KB,
   socketMessagesPerMinute: 600,
   socketBacklogBytes: 16 * MB,

@@ -18,10 +18,6 @@ export function liveRoutes(app: FastifyInstance, services: Services): void {
     },
   });
   services.bus.subscribe(deliveries.add);
-  // A device that has vanished never answers a polite close, and would hold up the shutdown.
-  app.addHook('preClose', async () => {
-    for (const socket of app.websocketServer.clients) socket.terminate();
-  });
   app.addHook('onClose', deliveries.drained);
 
   app.get('/api/live', { websocket: true, config: { access: 'public' } }, (socket) => {

@@ -30,7 +30,10 @@ export async function readReply<Reply>(response: Response): Promise<Reply> {
   throw new RefusalError({ code, status, detail, fields });
 }
 
-export function createTransport({ fetch, serverUrl }: Platform): Transport {
+export function createTransport({
+  fetch,
+  serverUrl,
+}: Pick<Platform, 'fetch' | 'serverUrl'>): Transport {
   // One bar of signal can need more than 10 s for a call, so each timeout doubles the next one.
   let timeoutMs = TIMEOUT_MS;
 

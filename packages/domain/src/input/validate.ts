@@ -4,10 +4,23 @@ import { RefusalError, refuse, type Refusal } from '../refusals';
 export type Validated<Value> =
   { value: Value; refusal?: undefined } | { value?: undefined; refusal: Refusal };
 
+const MOST_VALUES_IN_A_FORM = 200;
+
+/** Listing every fault in a vast input would take seconds, and can overflow the stack. */
+function isVast(input: unknown): boolean {
+  const values = [input];
+  for (const value of values) {
+    const inner: unknown[] = typeof value === 'object' && value ? Object.values(value) : [];
+    if (values.length + inner.length > MOST_VALUES_IN_A_FORM) return true;
+    values.push(...inner);
+  }
+  return false;
+}
+
 /** Checks a form or a request, giving the first sentence for each field that is wrong. */
 export function validate<Value>(schema: Joi.Schema<Value>, input: unknown): Validated<Value> {
   const result = schema.validate(input ?? {}, {
-    abortEarly: false,
+    abortEarly: isVast(input),
     errors: { wrap: { label: false } },
   });
   if (!result.error) return { value: result.value };
