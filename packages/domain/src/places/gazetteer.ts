@@ -9,6 +9,7 @@ export interface Gazetteer {
 }
 
 const MOST_WORDS_IN_NAME = 6;
+const LONGEST_ADDRESS = 500;
 
 /** Evens out the usual ways of spelling one name: Saswad and Sāsvad, Road and Rd. */
 function spellingOf(word: string): string {
@@ -19,6 +20,9 @@ function spellingOf(word: string): string {
 
 /** "Jejuri Road" leads to Jejuri, and is somewhere else. */
 const ROAD_WORDS = new Set(['road', 'street', 'highway', 'marg', 'bypass'].map(spellingOf));
+
+/** The hyphen in "Mumbai-Pune Highway", which is one name and not two towns. */
+const HYPHEN_IN_ROUTE = /-(?=\S+ (road|rd|highway)\b)/gi;
 
 interface Word {
   spelling: string;
@@ -77,9 +81,12 @@ function highest<Item>(items: Item[], score: (item: Item) => number): Item[] {
   return items.filter((item) => score(item) === best);
 }
 
-/** A town written with its district wins. Otherwise the last town named does, as addresses end wide. */
+/**
+ * The first town that is written with its district wins. Otherwise the last town named does, since
+ * a name before it is more often a neighbourhood than the far-off town of that name.
+ */
 function bestMatches(index: Map<string, Entry[]>, address: string): Place[] {
-  const words = wordsOf(address);
+  const words = wordsOf(address.slice(0, LONGEST_ADDRESS).replace(HYPHEN_IN_ROUTE, ''));
   const phrases = phrasesIn(words);
   const mentions = phrases.flatMap((phrase) =>
     (index.get(phrase.key) ?? []).map((entry) => ({ ...phrase, ...entry })),
@@ -92,9 +99,9 @@ function bestMatches(index: Map<string, Entry[]>, address: string): Place[] {
     );
   }
 
-  const confirmed = highest(mentions, (mention) => Number(hasItsDistrict(mention)));
-  const last = highest(confirmed, ({ end }) => end);
-  return highest(last, ({ key }) => key.length).map(({ place }) => place);
+  const confirmed = highest(mentions.filter(hasItsDistrict), ({ end }) => -end);
+  const best = confirmed.length > 0 ? confirmed : highest(mentions, ({ end }) => end);
+  return highest(best, ({ key }) => key.length).map(({ place }) => place);
 }
 
 export function gazetteerGeocoder(gazetteer: Gazetteer): Geocoder {

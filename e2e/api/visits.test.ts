@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { checkInNow, finishInterruptedCheckIns } from '@fsc/client/visits/check-in';
+import { expect } from 'vitest';
+import { complaintId as idOf, userId } from '../support/sample';
+import { test } from './fixtures';
+
+const complaintId = idOf('lowPriority');
+const newRef = () => ({ id: randomUUID(), complaintId });
+const newTap = () => ({ complaintId, visitId: randomUUID(), starts: true });
+const here = { lat: 18.6572, lng: 73.7707 };
+
+test('a visit is planned, moved, made and ended, and each step refuses the wrong order', async ({
+  server,
+}) => {
+  const { command, complaint } = await server.as('technician');
+  const visit = newRef();
+  const refusalOf = async (name, input) => (await command(name, { ...visit, ...input })).body.code;
+
+  await command('planVisit', {
+    ...visit,
+    plannedAt: '2027-03-01T10:00+05:30',
+    nextAction: 'Bring a panel',
+  });
+  await command('moveVisit', { ...visit, plannedAt: '2027-03-02T16:00+05:30' });
+  expect(await refusalOf('checkOut', { outcome: 'Fixed' })).toBe('visit-not-started');
+  expect(await refusalOf('checkIn', { lat: 91, lng: 73 })).toBe('invalid-input');
+
+  await command('checkIn', { ...visit, ...here });
+  expect(await refusalOf('moveVisit', { plannedAt: '2027-03-03T10:00Z' })).toBe('visit-started');
+  expect(await refusalOf('cancelVisit', { reason: 'Rain' })).toBe('visit-started');
+  expect(await refusalOf('checkOut', { outcome: ' ' })).toBe('invalid-input');
+
+  await command('checkOut', { ...visit, outcome: 'Fixed' });
+  expect(await refusalOf('checkOut', { outcome: 'Not fixed' })).toBe('visit-finished');
+  expect(await complaint(complaintId)).toMatchObject({
+    nextAction: 'Bring a panel',
+    visits: [{ plannedAt: '2027-03-02T10:30:00.000Z', checkInLat: here.lat, outcome: 'Fixed' }],
+  });
+});
+
+test("a supervisor plans the assignee's visit, and a colleague or an admin cannot", async ({
+  server,
+}) => {
+  const plan = { ...newRef(), plannedAt: '2027-03-01T10:00Z' };
+  for (const username of ['technician2', 'supervisor2', 'admin']) {
+    expect((await (await server.as(username)).command('planVisit', plan)).status).toBe(403);
+  }
+
+  const supervisor = await server.as('supervisor');
+  await supervisor.command('planVisit', plan);
+  expect((await supervisor.complaint(complaintId)).visits).toMatchObject([
+    { technicianId: userId('technician') },
+  ]);
+});
+
+test('a cancelled visit keeps its reason, and someone who arrived unaware still checks in', async ({
+  server,
+  openPhone,
+}) => {
+  const supervisor = await server.as('supervisor');
+  const visit = newRef();
+  const plan = { ...visit, plannedAt: '2027-03-01T10:00Z' };
+  await supervisor.command('planVisit', plan);
+  const phone = await openPhone('technician');
+
+  phone.goOffline();
+  await supervisor.command('cancelVisit', { ...visit, reason: 'School holiday' });
+  expect((await supervisor.command('moveVisit', plan)).body.code).toBe('visit-cancelled');
+  await phone.session.submit('checkIn', { ...visit, lat: 0, lng: 0 });
+  await phone.goOnline();
+
+  const { visits, audit } = await supervisor.complaint(complaintId);
+  expect(visits).toMatchObject([
+    { checkInAt: expect.any(String), checkInLat: null, cancelReason: null },
+  ]);
+  expect(audit.slice(-2).map(({ detail }) => detail)).toEqual(['School holiday', 'no GPS']);
+});
+
+test('two taps while the fix is slow make one check-in and one start', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone('technician');
+  const fix = Promise.resolve(here);
+
+  const answers = await Promise.all(
+    [newTap(), newTap()].map((tap) => checkInNow(phone.session, tap, fix)),
+  );
+  await phone.goOnline();
+
+  expect(answers).toEqual([undefined, undefined]);
+  expect(phone.unsent()).toEqual([]);
+  expect(await (await server.as('supervisor')).complaint(complaintId)).toMatchObject({
+    status: 'InProgress',
+    visits: [{ checkInLat: here.lat, checkInLng: here.lng }],
+  });
+});
+
+test('case 25: killed while it waits for a fix, a check-in keeps the time of the tap', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone('technician');
+  phone.goOffline();
+  const tappedAt = Date.parse(phone.session.now());
+  void checkInNow(phone.session, newTap(), new Promise(() => {}));
+  await phone.session.drafts.read();
+  await phone.client.close();
+
+  const anHour = 3_600_000;
+  server.advanceClock(anHour);
+  const relaunched = await openPhone(undefined, {
+    ...phone.platform,
+    now: () => Date.now() + anHour,
+  });
+  expect(await finishInterruptedCheckIns(relaunched.session)).toEqual([]);
+  await relaunched.goOnline();
+
+  const { status, visits } = await (await server.as('supervisor')).complaint(complaintId);
+  expect(status).toBe('InProgress');
+  expect(visits).toMatchObject([{ checkInLat: null, checkInLng: null }]);
+  expect(Date.parse(visits[0].checkInAt)).toBeCloseTo(tappedAt, -4);
+  expect((await relaunched.session.drafts.read()).size).toBe(0);
+});
