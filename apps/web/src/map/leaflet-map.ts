@@ -13,10 +13,16 @@ export interface LeafletMap {
 }
 
 /** Around one pin, tiles show its streets. The drawing needs room for the nearest towns instead. */
-const ZOOM = { least: 2, towns: 11, streets: 16, most: 18 };
+const ZOOM = { least: 2, towns: 10, streets: 16, most: 18 };
 
 function asText(words: string): string {
   return new Option(words).innerHTML;
+}
+
+/** Whatever follows a `#` in the address is the credit that the tiles' provider asks for. */
+function tileLayer(tileUrl: string): L.Layer {
+  const [template = '', credit = ''] = tileUrl.split('#');
+  return L.tileLayer(template, { attribution: asText(credit) });
 }
 
 export function openMap(
@@ -43,11 +49,12 @@ export function openMap(
   L.control.attribution({ prefix: false }).addTo(map);
   L.control.scale({ imperial: false, position: 'topright' }).addTo(map);
   map.on('click', ({ latlng }) => onPlace(positionAt(latlng)));
-  map.on('moveend', () => {
+
+  function reportView(): void {
     const view = map.getBounds();
     const [south, north] = [view.getSouth(), view.getNorth()];
     onViewChange({ south, west: view.getWest(), north, east: view.getEast() });
-  });
+  }
 
   let backdrop: L.Layer | undefined;
   let unshownFrame: Bounds | undefined;
@@ -57,6 +64,7 @@ export function openMap(
     if (element.clientWidth === 0) return;
     map.invalidateSize();
     if (!unshownFrame) return;
+    map.off('moveend', reportView).on('moveend', reportView);
 
     const { south, west, north, east } = unshownFrame;
     const aroundPoint = backdrop instanceof L.TileLayer ? ZOOM.streets : ZOOM.towns;
@@ -78,7 +86,7 @@ export function openMap(
       }
       backdrop?.remove();
       backdrop = tileUrl
-        ? L.tileLayer(tileUrl)
+        ? tileLayer(tileUrl)
         : townLayer(map, gazetteer.addresses, asText(gazetteer.credit ?? ''));
       backdrop.addTo(map);
     },

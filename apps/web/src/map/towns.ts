@@ -5,8 +5,8 @@ import L from 'leaflet';
 interface Town {
   name: string;
   at: L.LatLng;
-  /** Others lie in a district of this name. The gazetteer has no better sign of size. */
-  isSeat: boolean;
+  /** How many places lie in a district of this name. The gazetteer has no better sign of size. */
+  weight: number;
 }
 
 const LETTER_PX = 8;
@@ -15,36 +15,45 @@ const LABEL_HEIGHT_PX = 44;
 /** District seats first, so that theirs are the names that stay as the map zooms out. */
 function townsOf(places: Place[]): Town[] {
   const partsOf = (place: Place): string[] => place.formattedAddress.split(',');
-  const districts = new Set(places.flatMap((place) => partsOf(place).slice(1).map(fold)));
+  const weights = new Map<string, number>();
+  for (const district of places.flatMap((place) => partsOf(place).slice(1).map(fold))) {
+    weights.set(district, (weights.get(district) ?? 0) + 1);
+  }
+
   const towns = places.map((place) => {
     const [name = ''] = partsOf(place);
-    return {
-      name,
-      at: L.latLng(place.latitude, place.longitude),
-      isSeat: districts.has(fold(name)),
-    };
+    const at = L.latLng(place.latitude, place.longitude);
+    return { name, at, weight: weights.get(fold(name)) ?? 0 };
   });
-  return towns.toSorted((one, other) => Number(other.isSeat) - Number(one.isSeat));
+  return towns.toSorted((one, other) => other.weight - one.weight);
 }
 
-/** The towns in view whose names have room. */
+/** What the zoom buttons, the scale and the credit cover. */
+function underControls(map: L.Map): L.Bounds[] {
+  const { x, y } = map.getContainer().getBoundingClientRect();
+  return Array.from(map.getContainer().querySelectorAll('.leaflet-control'), (control) => {
+    const { left, top, right, bottom } = control.getBoundingClientRect();
+    return L.bounds([left - x, top - y], [right - x, bottom - y]);
+  });
+}
+
+/** The towns whose whole names have room. */
 function townsThatFit(map: L.Map, towns: Town[]): Town[] {
-  const view = map.getBounds().pad(0.2);
-  const taken: L.Bounds[] = [];
+  const view = L.bounds([0, 0], map.getSize());
+  const taken = underControls(map);
   return towns.filter(({ name, at }) => {
-    if (!view.contains(at)) return false;
-    const centre = map.latLngToLayerPoint(at);
+    const centre = map.latLngToContainerPoint(at);
     const half = L.point((name.length + 3) * LETTER_PX, LABEL_HEIGHT_PX).divideBy(2);
     const room = L.bounds(centre.subtract(half), centre.add(half));
-    if (taken.some((other) => other.overlaps(room))) return false;
+    if (!view.contains(room) || taken.some((other) => other.overlaps(room))) return false;
     taken.push(room);
     return true;
   });
 }
 
-function markerOf({ name, at, isSeat }: Town): L.Marker {
+function markerOf({ name, at, weight }: Town): L.Marker {
   // The name is drawn by the style sheet, as it would be in a tile, so it is not read out.
-  const town = L.DomUtil.create('div', isSeat ? 'map-town map-seat' : 'map-town');
+  const town = L.DomUtil.create('div', weight > 0 ? 'map-town map-seat' : 'map-town');
   town.dataset.name = name;
   town.ariaHidden = 'true';
   const icon = L.divIcon({ html: town, className: '', iconSize: [0, 0] });

@@ -66,7 +66,10 @@ export function AddressFields({ prefix }: { prefix: string }): ReactNode {
 
   function hint(): string {
     const [state, advice] = pin
-      ? [town ? `Near ${town.formattedAddress}` : formatPosition(pin), 'Drag the pin to the site']
+      ? [
+          town ? `Near ${town.formattedAddress}` : formatPosition(pin),
+          'Tap the site, or drag the pin to it',
+        ]
       : ['No pin yet', 'Tap the map to drop one'];
     return hasMap ? `${state}. ${advice}.` : state;
   }

@@ -1,9 +1,9 @@
 import { ticketLabel } from '@fsc/domain/complaints/complaint';
 import type { MapJob } from '@fsc/domain/places/map-job';
 import { positionOf } from '@fsc/domain/places/position';
-import { FlashList } from '@shopify/flash-list';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
 import { PriorityBadge, StatusBadge } from '../complaint/badges';
 import { Badge } from '../kit/badge';
 import { Cell, Row } from '../kit/group';
@@ -16,12 +16,12 @@ interface Props {
   onOpen: (job: MapJob) => void;
 }
 
+/** Not a FlashList, which throws in a browser when its rows go while they are being measured. */
 export function JobList({ jobs, onOpen }: Props): ReactNode {
   return (
-    <FlashList
+    <FlatList
       data={jobs}
       keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={<Row title="No jobs here. Move the map or zoom out." colour="neutral" />}
       renderItem={({ item: job }) => (
         <Tap onPress={() => onOpen(job)}>

@@ -36,7 +36,7 @@ function pinOf({ jobs, ...place }: Cluster, colours: Colours): MapPin {
       ...place,
       label: `${jobs.length} jobs`,
       count: jobs.length,
-      colour: alarm ?? colours.text,
+      colour: alarm ?? colours.neutral,
     };
   }
   const label = `${ticketLabel(job)} · ${job.customer.name}`;

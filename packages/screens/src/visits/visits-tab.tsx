@@ -1,5 +1,11 @@
 import { nextStepFor } from '@fsc/domain/complaints/next-step';
-import { isUnderway, upcomingVisits, visitUnderwayBy, type Visit } from '@fsc/domain/visits/visit';
+import {
+  isUnderway,
+  upcomingVisits,
+  visitArrivedFor,
+  visitUnderwayBy,
+  type Visit,
+} from '@fsc/domain/visits/visit';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -13,6 +19,7 @@ import { Inline } from '../kit/layout';
 import { EmptyState } from '../kit/states';
 import { space } from '../kit/theme';
 import { useUser } from '../session/state';
+import { useTimes } from '../time/use-times';
 import { useCheckIn } from './use-check-in';
 import { VisitEntry } from './visit-entry';
 import { VisitHistory } from './visit-history';
@@ -23,21 +30,24 @@ function useIsOnSite(): boolean {
 
 function VisitButtons({ visit }: { visit: Visit }): ReactNode {
   const checkIn = useCheckIn();
-  const isOnSite = useIsOnSite();
+  const { now, timeZone } = useTimes();
+  // The plain check-in starts the visit that is due, so only the others need a button of their own.
+  const isDue = visit === visitArrivedFor(useUser(), useComplaint().visits, now, timeZone);
+  const offersCheckIn = !useIsOnSite() && !isDue;
   const open = (form: string) => (): void =>
     router.push(`/complaints/${visit.complaintId}/visits/${visit.id}/${form}`);
 
   return (
-    <Inline wrap gap="xs" style={styles.buttons}>
+    <Inline wrap style={styles.buttons}>
       {isUnderway(visit) ? (
         <Button label="Check out" grow onPress={open('check-out')} />
       ) : (
         <>
-          {!isOnSite && (
-            <Button label="Check in now" onPress={() => checkIn({ visitId: visit.id })} />
+          {offersCheckIn && (
+            <Button label="Check in now" grow onPress={() => checkIn({ visitId: visit.id })} />
           )}
-          <Button label="Move" look="plain" onPress={open('move')} />
-          <Button label="Cancel" look="plain" tone="danger" onPress={open('cancel')} />
+          <Button label="Move" grow onPress={open('move')} />
+          <Button label="Cancel" grow tone="danger" onPress={open('cancel')} />
         </>
       )}
     </Inline>

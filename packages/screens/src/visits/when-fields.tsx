@@ -1,12 +1,12 @@
 import { wallTimeOf } from '@fsc/domain/time/calendar';
 import { commonVisitTimes } from '@fsc/domain/visits/common-times';
 import type { ReactNode } from 'react';
+import { useComplaint } from '../complaint/context';
 import { DateField } from '../forms/fields';
-import { useField } from '../forms/use-field';
+import { useEnclosingForm, useField } from '../forms/use-field';
 import { Banner } from '../kit/banner';
 import { Choice } from '../kit/choice';
 import { Labelled } from '../kit/labelled';
-import { useComplaint } from '../complaint/context';
 import { formatNearDay } from '../time/format';
 import { useTimes } from '../time/use-times';
 
@@ -23,6 +23,7 @@ export function WhenFields(): ReactNode {
   const day = useField<string>('day');
   const clock = useField<string>('clock');
   const { error } = useField('plannedAt');
+  const { clearErrors } = useEnclosingForm();
   const chosen = day.value && clock.value ? `${day.value}T${clock.value}` : undefined;
 
   const options = commonVisitTimes(now, timeZone).map((value) => {
@@ -34,6 +35,7 @@ export function WhenFields(): ReactNode {
     const time = dayAndClock(wallTime);
     day.onChange(time.day);
     clock.onChange(time.clock);
+    clearErrors('plannedAt');
   }
 
   const isPast = chosen !== undefined && chosen < wallTimeOf(now, timeZone);
