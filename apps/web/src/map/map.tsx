@@ -4,13 +4,8 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import type { LeafletMap, MapEvents } from './leaflet-map';
 import './map.css';
 
-const loadLeaflet = (): Promise<typeof import('./leaflet-map')> => import('./leaflet-map');
-
 /** Without its code the map stays blank, and the screen around it still works. */
 const stayBlank = (): void => {};
-
-// Fetched soon after the start, so that it is there when the signal goes.
-addEventListener('load', () => void loadLeaflet().catch(stayBlank));
 
 export function DeviceMap(props: DeviceMapProps): ReactNode {
   const { label, pins, frame, isStill, tileUrl, gazetteer, colours } = props;
@@ -26,7 +21,7 @@ export function DeviceMap(props: DeviceMapProps): ReactNode {
 
   useEffect(() => {
     const closing = new AbortController();
-    void loadLeaflet().then(({ openMap }) => {
+    void import('./leaflet-map').then(({ openMap }) => {
       if (closing.signal.aborted || !element.current) return;
       const opened = openMap(element.current, use ?? 'browsing', {
         onPinPress: (id) => onPinPress(id),
