@@ -12,10 +12,12 @@ create index complaints_queued_by_region on complaints (region_id, created_at, i
   where status <> 'Closed';
 create index part_requests_to_decide on part_requests (complaint_id) where status = 'requested';
 
+create index complaints_by_resolve_time on complaints (resolved_at) where resolved_at is not null;
 create index units_of_model on units (model_id);
 create index visits_by_date on visits (coalesce(check_in_at, planned_at));
 create index visits_recorded_late on visits (coalesce(check_in_at, planned_at), received_at)
   where received_at - coalesce(check_in_at, planned_at) > interval '12 hours';
+create statistics visits_lateness on (received_at - coalesce(check_in_at, planned_at)) from visits;
 
 -- One narrow row for each complaint, kept by the triggers below. Folded texts hold no space or
 -- plus sign, so no match spans two of them, and whatever follows the plus is the phone number.
@@ -26,6 +28,8 @@ create table complaint_search (
   closed boolean not null,
   text text not null
 );
+-- Starting a parallel worker takes longer than a search does.
+alter table complaint_search set (parallel_workers = 0);
 
 create function site_text(name_folded text, serials_folded text, phone_digits text) returns text
   language sql immutable parallel safe

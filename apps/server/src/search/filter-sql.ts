@@ -17,35 +17,33 @@ export function allOf(conditions: (Sql | false | '' | undefined)[]): Sql {
   return join([sql`true`, ...compact(conditions)], ' and ');
 }
 
-export function within(time: Sql, { start, end }: Period): Sql {
+function within(time: Sql, { start, end }: Period): Sql {
   return allOf([start && sql`${time} >= ${start}`, end && sql`${time} < ${end}`]);
 }
 
 const visitTime = sql`coalesce(v.check_in_at, v.planned_at)`;
 
-/**
- * The bound on `created_at` drops nothing, since a complaint exists before the server hears of its
- * visits. It lets a newest-first walk start at the period instead of at today.
- */
 function visitedWithin(period: Period): Sql {
-  const inPeriod = within(visitTime, period);
-  return allOf([
-    sql`exists (
-      select from visits v where v.complaint_id = c.id and v.cancel_reason is null and ${inPeriod})`,
-    period.end &&
-      sql`c.created_at <= (
-        select greatest(${period.end}::timestamptz + interval '12 hours', max(v.received_at))
-        from visits v
-        where ${inPeriod} and v.received_at > ${period.end}
-          and v.received_at - ${visitTime} > interval '12 hours')`,
-  ]);
+  return sql`exists (
+    select from visits v
+    where v.complaint_id = c.id and v.cancel_reason is null and ${within(visitTime, period)})`;
 }
 
-/** Bounds `created_at` too, for the same reason. */
-function resolvedWithin(period: Period): Sql {
+/**
+ * All that the date filters say about `c.created_at`. A complaint exists before it is resolved and
+ * before the server hears of its visits, so a newest-first walk can start at the period, not today.
+ */
+export function createdInTime(filters: ComplaintFilters, timeZone: string): Sql {
+  const visited = periodOf(filters, 'visit', timeZone);
   return allOf([
-    within(sql`c.resolved_at`, period),
-    within(sql`c.created_at`, { end: period.end }),
+    within(sql`c.created_at`, periodOf(filters, 'created', timeZone) ?? {}),
+    within(sql`c.created_at`, { end: periodOf(filters, 'resolved', timeZone)?.end }),
+    visited?.end &&
+      sql`c.created_at <= (
+        select greatest(${visited.end}::timestamptz + interval '12 hours', max(v.received_at))
+        from visits v
+        where ${within(visitTime, visited)} and v.received_at > ${visited.end}
+          and v.received_at - ${visitTime} > interval '12 hours')`,
   ]);
 }
 
@@ -53,7 +51,6 @@ function resolvedWithin(period: Period): Sql {
 export function matchingFilters(filters: ComplaintFilters, { now, timeZone }: Moment): Sql {
   const { q, status, queue, assigneeId, regionId, modelId, customerId, unitId, slaBreached } =
     filters;
-  const created = periodOf(filters, 'created', timeZone);
   const visited = periodOf(filters, 'visit', timeZone);
   const resolved = periodOf(filters, 'resolved', timeZone);
 
@@ -72,8 +69,8 @@ export function matchingFilters(filters: ComplaintFilters, { now, timeZone }: Mo
     filters.firstTimeFix !== undefined &&
       sql`exists (
         select from complaint_facts f where f.id = c.id and f.first_time_fix = ${filters.firstTimeFix})`,
-    created && within(sql`c.created_at`, created),
+    createdInTime(filters, timeZone),
     visited && visitedWithin(visited),
-    resolved && resolvedWithin(resolved),
+    resolved && within(sql`c.resolved_at`, resolved),
   ]);
 }

@@ -1,3 +1,4 @@
+import { isAdmin } from '@fsc/domain/access/permissions';
 import { scopeOf } from '@fsc/domain/access/scope';
 import type { Person } from '@fsc/domain/accounts/user';
 import { filterQuery, type ComplaintFilters, type PageQuery } from '@fsc/domain/search/filters';
@@ -6,7 +7,7 @@ import { invariant } from 'es-toolkit';
 import sql, { type Sql } from 'sql-template-tag';
 import { readableBy, unionReadableBy } from '../access/scope-sql';
 import type { Queryable } from '../database/database';
-import { allOf, matchingFilters, type Moment } from './filter-sql';
+import { allOf, createdInTime, matchingFilters, type Moment } from './filter-sql';
 import {
   afterCursor,
   itemColumns,
@@ -17,7 +18,8 @@ import {
 } from './page-sql';
 import { holdsTerm } from './term-sql';
 
-const NEWEST_ROWS_SCANNED = 2000;
+/** The newest rows overall lie together on disk, so more of them can be read in the same time. */
+const NEWEST_ROWS_SCANNED = { overall: 10_000, inRegion: 2000 };
 const TRIGRAM_LENGTH = 3;
 
 function hasAny(filters: ComplaintFilters): boolean {
@@ -29,8 +31,13 @@ function coversFew(reader: Person, { assigneeId, customerId, unitId }: PageQuery
   return scopeOf(reader).kind === 'own' || Boolean(assigneeId ?? customerId ?? unitId);
 }
 
-function walkComplaints(reader: Person, { after, ...filters }: PageQuery, moment: Moment): Sql {
-  const matching = allOf([matchingFilters(filters, moment), after && afterCursor(after)]);
+function walkComplaints(reader: Person, { q, after, ...filters }: PageQuery, moment: Moment): Sql {
+  const matching = allOf([
+    matchingFilters(filters, moment),
+    q &&
+      sql`(select ${holdsTerm(sql`s.text`, termOf(q))} from complaint_search s where s.id = c.id)`,
+    after && afterCursor(after),
+  ]);
   const candidates = unionReadableBy(
     reader,
     (readable) =>
@@ -39,52 +46,55 @@ function walkComplaints(reader: Person, { after, ...filters }: PageQuery, moment
   return sql`select * from (${candidates}) c ${newestPage}`;
 }
 
-/** Lets the text index find a term that is too short for its trigrams. */
-function holdsPair(term: Term): Sql {
+/** `holdsTerm` as the text index answers it: by its pairs, where a term is too short for trigrams. */
+function indexHolds(term: Term): Sql {
   const [word] = term.words;
   return word && Array.from(word).length < TRIGRAM_LENGTH
     ? sql`character_pairs(c.text) @@ ${`${word}:*`}::tsquery`
-    : sql`true`;
+    : holdsTerm(sql`c.text`, term);
 }
 
 /**
  * Two ways through `complaint_search`. A common term fills a page from the newest rows, where the
- * text index would gather every match there is. Any other term is quick in that index.
+ * text index would gather every match there is. Any other term is quick in that index. Each
+ * `offset 0` keeps the planner from turning one way into the other.
  */
 function searchPlans(
   reader: Person,
-  { q = '', after, regionId, createdFrom, createdTo, ...others }: PageQuery,
+  query: PageQuery,
   moment: Moment,
 ): Record<'amongNewest' | 'byIndex', Sql> {
+  const { q = '', after, regionId, createdFrom: _from, createdTo: _to, ...others } = query;
   const term = termOf(q);
-  const holds = holdsTerm(sql`c.text`, term);
   const isUnclosed = others.queue !== undefined || others.status?.includes('Closed') === false;
+  const inState = allOf([isUnclosed && sql`c.closed = false`]);
+  const scanned = NEWEST_ROWS_SCANNED[isAdmin(reader) && !regionId ? 'overall' : 'inRegion'];
 
   // The table names its columns as `complaints` does, so these conditions serve for both.
   const rows = sql`complaint_search c where ${allOf([
     readableBy(reader),
-    matchingFilters({ regionId, createdFrom, createdTo }, moment),
+    regionId && sql`c.region_id = ${regionId}`,
+    createdInTime(query, moment.timeZone),
     after && afterCursor(after),
-    isUnclosed && sql`c.closed = false`,
   ])}`;
-
-  function complaintsOf(hits: Sql): Sql {
-    return sql`
-      select found.* from (${hits}) c, lateral (
-        select ${itemColumns} from complaints c
-        where c.id = hit_id and ${matchingFilters(others, moment)}) found
-      ${newestPage}`;
-  }
-
   const hit = sql`c.id as hit_id, c.id, c.created_at`;
+  const complaintOfHit = sql`
+    select ${itemColumns} from complaints c
+    where c.id = hit_id and ${matchingFilters(others, moment)}`;
+
   return {
-    amongNewest: complaintsOf(sql`
-      select ${hit} from (select * from ${rows} ${newestFirst} limit ${NEWEST_ROWS_SCANNED}) c
-      where ${holds}`),
-    // `offset 0` hides the order from the planner, which would otherwise walk every row by date.
-    byIndex: complaintsOf(sql`
-      select * from (select ${hit} from ${rows} and ${holdsPair(term)} and ${holds} offset 0) c
-      ${hasAny(others) ? newestFirst : newestPage}`),
+    amongNewest: sql`
+      select found.*
+      from (select ${hit}, c.closed, c.text from ${rows} ${newestFirst} limit ${scanned}) c,
+        lateral (${complaintOfHit} offset 0) found
+      where ${inState} and ${holdsTerm(sql`c.text`, term)} ${newestPage}`,
+    byIndex: sql`
+      select found.*
+      from (
+          select * from (select ${hit} from ${rows} and ${inState} and ${indexHolds(term)} offset 0) c
+          ${hasAny(others) ? newestFirst : newestPage}) c,
+        lateral (${complaintOfHit}) found
+      ${newestPage}`,
   };
 }
 

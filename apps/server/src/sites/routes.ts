@@ -4,23 +4,22 @@ import { parse } from '@fsc/domain/input/validate';
 import { fold } from '@fsc/domain/search/fold';
 import { SITES_PER_SEARCH, siteQuery, type SiteMatch } from '@fsc/domain/search/sites';
 import { termOf } from '@fsc/domain/search/term';
-import { maxBy } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import sql, { join, type Sql } from 'sql-template-tag';
-import { holdsTerm } from '../search/term-sql';
+import { contains, holdsTerm } from '../search/term-sql';
 import type { Services } from '../services';
 import { siteFields, unitsWithCustomers } from './site-sql';
 
 const siteText = sql`site_text(cu.name_folded, u.serials_folded, cu.phone_digits)`;
 
 /**
- * No index spans customers and units, so each is asked in turn for a piece that every match holds.
+ * No index spans customers and units, so each way of matching is asked of its own index.
  * A whole serial or name is asked for apart, so that longer ones cannot crowd it out.
  */
 function selectMatches(user: Person, query: string): Sql {
   const term = termOf(query);
   const whole = fold(query);
-  const piece = `%${term.nationalNumber ?? maxBy(term.words, ({ length }) => length)}%`;
+  const eachWordIn = (text: Sql): Sql[] => term.words.map((word) => contains(text, word));
   const served = isAdmin(user) ? sql`true` : sql`cu.region_id = ${user.regionId}`;
 
   const isWholeSerial = sql`(u.serials_folded like ${whole} or u.serials_folded like ${`% ${whole}`})`;
@@ -28,8 +27,9 @@ function selectMatches(user: Person, query: string): Sql {
   const candidates = [
     isWholeSerial,
     isWholeName,
-    sql`u.serials_folded like ${piece}`,
-    sql`(cu.name_folded like ${piece} or cu.phone_digits like ${piece})`,
+    join(eachWordIn(sql`u.serials_folded`), ' or ', '(', ')'),
+    join(eachWordIn(sql`cu.name_folded`), ' and '),
+    contains(sql`cu.phone_digits`, term.nationalNumber ?? whole),
   ].map(
     (indexed) => sql`(
       select u.id from ${unitsWithCustomers}

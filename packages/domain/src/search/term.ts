@@ -43,7 +43,9 @@ export function termOf(query: string): Term {
 
   // The words of a name may come in any order. Initials and the pieces of a serial may not.
   const words = query.split(/\s+/).map(fold).filter(Boolean);
-  const isName = words.every((word) => word.length >= SHORTEST_WORD && !/\d/.test(word));
+  const isName = words.every(
+    (word) => Array.from(word).length >= SHORTEST_WORD && !/\d/.test(word),
+  );
   return { words: isName ? [...new Set(words)] : [whole] };
 }
 
