@@ -4,7 +4,7 @@ import { isEqual, pick } from 'es-toolkit';
 import { usePathname } from 'expo-router';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { memo, type ReactNode, type Ref } from 'react';
+import { memo, useDeferredValue, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type HostInstance } from 'react-native';
 import { DueBadge, PriorityBadge, StatusBadge } from '../complaint/badges';
 import { ContactButtons } from '../customers/contact-buttons';
@@ -42,6 +42,16 @@ function WhoAndWhen({ complaint }: Pick<Props, 'complaint'>): ReactNode {
         {who && !isMine ? <Detail>{who}</Detail> : null}
       </Inline>
       <Detail>{resolvedAt ? `Resolved: ${moment(resolvedAt)}` : `Due: ${moment(dueAt)}`}</Detail>
+    </View>
+  );
+}
+
+/** The buttons are slow to draw, so a new card shows its words first. */
+function Contact({ complaint }: Pick<Props, 'complaint'>): ReactNode {
+  if (!useDeferredValue(true, false)) return null;
+  return (
+    <View style={styles.contact}>
+      <ContactButtons customer={complaint.customer} look="icons" />
     </View>
   );
 }
@@ -101,11 +111,7 @@ export const Card = memo(
           </View>
           <WhoAndWhen complaint={complaint} />
         </Outline>
-        {isChecked === undefined && (
-          <View style={styles.contact}>
-            <ContactButtons customer={complaint.customer} look="icons" />
-          </View>
-        )}
+        {isChecked === undefined && <Contact complaint={complaint} />}
       </View>
     );
   },

@@ -96,7 +96,11 @@ export const ComplaintList = memo(function ComplaintList(): ReactNode {
           onEndReached={list.onEndReached}
           header={
             <>
-              {runsDesk && !filters.q && <QueueTiles filters={filters} onChange={setFilters} />}
+              {runsDesk && (
+                <View style={{ display: filters.q ? 'none' : 'flex' }}>
+                  <QueueTiles chosen={filters.queue} onChange={setFilters} />
+                </View>
+              )}
               <Inline wrap style={{ rowGap: 0 }}>
                 <FilterChips filters={filters} example={cards[0]} onChange={setFilters} />
               </Inline>

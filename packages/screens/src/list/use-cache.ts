@@ -1,8 +1,9 @@
+import type { View } from '@fsc/client/cache/replay';
 import type { ComplaintDocument } from '@fsc/domain/complaints/document';
 import { syncLimits } from '@fsc/domain/sync/protocol';
 import { orderBy } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { useSession } from '../session/context';
 
 interface Cache {
@@ -12,21 +13,26 @@ interface Cache {
   hasAllUnclosed: boolean;
 }
 
+function sortCache(byId: View['complaints']): Cache {
+  const complaints = orderBy(
+    [...byId.values()],
+    [({ closedAt }) => closedAt ?? 'unclosed', ({ resolvedAt }) => resolvedAt ?? '', 'dueAt', 'id'],
+    ['desc', 'asc'],
+  );
+  const unclosed = complaints.filter(({ status }) => status !== 'Closed');
+  return { complaints, hasAllUnclosed: unclosed.length < syncLimits.complaintsPerDevice };
+}
+
+/** The list, the queues and the home pane share one sorting of each view. */
+const sorted = new WeakMap<View['complaints'], Cache>();
+
+function cacheOf(byId: View['complaints']): Cache {
+  const cache = sorted.get(byId) ?? sortCache(byId);
+  sorted.set(byId, cache);
+  return cache;
+}
+
 export function useCache(): Cache {
   // The list stays mounted behind every form. Deferring it lets a save show first.
-  const byId = useDeferredValue(useAtomValue(useSession().view).complaints);
-  return useMemo(() => {
-    const complaints = orderBy(
-      [...byId.values()],
-      [
-        ({ closedAt }) => closedAt ?? 'unclosed',
-        ({ resolvedAt }) => resolvedAt ?? '',
-        'dueAt',
-        'id',
-      ],
-      ['desc', 'asc'],
-    );
-    const unclosed = complaints.filter(({ status }) => status !== 'Closed');
-    return { complaints, hasAllUnclosed: unclosed.length < syncLimits.complaintsPerDevice };
-  }, [byId]);
+  return cacheOf(useDeferredValue(useAtomValue(useSession().view).complaints));
 }

@@ -1,5 +1,5 @@
 import type { ComplaintFilters } from '@fsc/domain/search/filters';
-import { queueLabels, queues } from '@fsc/domain/search/queues';
+import { queueLabels, queues, type Queue } from '@fsc/domain/search/queues';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Inline } from '../kit/layout';
@@ -10,19 +10,19 @@ import { queueLooks } from './looks';
 import { useQueues } from './use-queues';
 
 interface Props {
-  filters: ComplaintFilters;
+  chosen: Queue | undefined;
   onChange: (filters: ComplaintFilters) => void;
 }
 
 /** A tile replaces the filters, so the list always holds as many as the tile says. */
-export const QueueTiles = memo(function QueueTiles({ filters, onChange }: Props): ReactNode {
+export const QueueTiles = memo(function QueueTiles({ chosen, onChange }: Props): ReactNode {
   const { counts } = useQueues();
   const { surface, accent } = useColours();
   return (
     <Inline wrap role="group" aria-label="Queues" style={styles.tiles}>
       {queues.map((queue) => {
         const count = counts[queue];
-        const isChosen = filters.queue === queue;
+        const isChosen = queue === chosen;
         return (
           <Tap
             key={queue}
@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '30%',
+    justifyContent: 'flex-start',
     paddingVertical: space.xs,
     borderWidth: 2,
     borderRadius: radius.group,
