@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColours, type Colour } from './theme';
 
@@ -12,11 +12,15 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ glyph: Shape, colour = 'text', size = 22 }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Shape,
+  colour = 'text',
+  size = 22,
+}: Props): ReactNode {
   const colours = useColours();
   return (
     <View aria-hidden>
       <Shape color={colours[colour]} size={size} />
     </View>
   );
-}
+});
