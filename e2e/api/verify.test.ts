@@ -1,16 +1,19 @@
-import { spawnSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { hash, randomUUID } from 'node:crypto';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { sampleId } from '@fsc/dev/sample/ids';
 import { drawInverter } from '@fsc/dev/sample/pictures';
 import { uploadPath } from '@fsc/domain/evidence/transfer';
+import { HOUR_MS } from '@fsc/domain/time/calendar';
 import { hashOfEvent } from '@fsc/server/audit/chain';
 import { verifyComplaints } from '@fsc/server/audit/verify';
+import { runJobs } from '@fsc/server/jobs/schedule';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { expect } from 'vitest';
 import { newPhoto } from '../support/field-work';
 import { complaintId, newLog } from '../support/sample';
 import type { TestServer } from '../support/server';
+import { swapUnit } from '../support/swaps';
 import { test } from './fixtures';
 
 const id = complaintId('closedWithSwap');
@@ -41,9 +44,13 @@ async function documentOf(server: TestServer) {
 
 function runVerify(server: TestServer, ...args: string[]) {
   const env = { ...process.env, ...server.environment };
-  return spawnSync('npm', ['run', '-s', 'admin', '--', 'verify', ...args], {
-    env,
-    encoding: 'utf8',
+  return new Promise<{ status: number; stdout: string; stderr: string }>((resolve) => {
+    const child = execFile(
+      'npm',
+      ['run', '-s', 'admin', '--', 'verify', ...args],
+      { env },
+      (_error, stdout, stderr) => resolve({ status: child.exitCode, stdout, stderr }),
+    );
   });
 }
 
@@ -59,17 +66,21 @@ test('the command exits 0 when clean, and 1 for a fault or an unknown ticket', a
   server,
 }) => {
   const { auditHash, auditCount } = await documentOf(server);
-  const clean = runVerify(server, '100002');
+  const other = complaintId('open');
+  await tamper(server, sql`update complaints set priority = 'P3' where id = ${other}`);
+  const [clean, faulty, unknown] = await Promise.all([
+    runVerify(server, '100002'),
+    runVerify(server),
+    runVerify(server, 'SC-1'),
+  ]);
+
   expect(clean.stdout).toContain(`${auditCount}  ${auditHash}`);
   expect(clean.stdout).toContain(`OK. Complaints: 1, audit events: ${auditCount}, files: 3`);
   expect(clean.status).toBe(0);
 
-  await tamper(server, sql`update complaints set priority = 'P3' where id = ${id}`);
-  const faulty = runVerify(server);
-  expect(faulty.stdout).toContain(`SC-100002: complaint ${id} was altered: priority`);
+  expect(faulty.stdout).toContain(`SC-100009: complaint ${other} was altered: priority`);
   expect(faulty.status).toBe(1);
 
-  const unknown = runVerify(server, 'SC-1');
   expect(unknown.stderr).toContain('No complaint has the ticket number SC-1');
   expect(unknown.status).toBe(1);
 });
@@ -200,5 +211,34 @@ test('a deleted photo, and late bytes, held work and a move after Close, are no 
   expect(after).toMatchObject({ status: 'Closed', regionId, auditHash });
   expect(after.evidence.at(-1)).toMatchObject({ id: late.id, uploadState: 'done' });
   expect(await server.services.db.rows(sql`select from held_work`)).toHaveLength(1);
+  expect(await faultsOf(server)).toEqual([]);
+});
+
+test('corrections and the scheduled jobs are no faults', async ({ server }) => {
+  const supervisor = await server.as('supervisor');
+  const job = { complaintId: complaintId('open') };
+  const swap = await swapUnit(supervisor, job.complaintId, 'INV-90001');
+  const corrections = {
+    voidReplacement: { ...swap, reason: 'Wrong unit' },
+    moveComplaint: { ...job, serialNo: 'INV-18204', reason: 'Wrong unit' },
+    assignComplaint: { ...job, assigneeId: sampleId('user', 'technician2') },
+    changePriority: { ...job, priority: 'P1' },
+    changeStatus: {
+      complaintId: complaintId('resolved'),
+      from: 'Resolved',
+      to: 'InProgress',
+      note: 'Still low',
+    },
+  };
+  for (const [name, input] of Object.entries(corrections)) {
+    expect((await supervisor.command(name, input)).status, name).toBe(200);
+  }
+  for (const hours of [4, 24]) {
+    server.advanceClock(hours * HOUR_MS);
+    await runJobs(server.services);
+  }
+
+  const after = await (await server.as('admin')).complaint(job.complaintId);
+  expect(after).toMatchObject({ slaBreached: true, visits: [{ reminded: true }] });
   expect(await faultsOf(server)).toEqual([]);
 });

@@ -32,7 +32,6 @@ function needsNoEvent({ status, customer }: ComplaintFile, field: string, value:
   switch (field) {
     case 'auditCount':
     case 'auditHash':
-    case 'reminded':
       return true;
     case 'regionId':
       return status === 'Closed' && value === customer.regionId;
