@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { complaintId } from '../support/sample';
 import { button, expectAllSent, field, pick, tap, text } from './actions';
 import { DESK, test } from './fixtures';
+import { goOffline, goOnline } from './network';
 
 const job = complaintId('outOfWarranty');
 const path = `/complaints/${job}?tab=parts`;
@@ -23,6 +24,21 @@ test('acceptance 6: a new serial that a unit already has is refused beside its f
     await tap(phone, 'Save replacement');
     await expect(phone.getByRole('alert')).toHaveText('Serial already in use');
   }
+
+  // With no signal it passes for now, and the later refusal is corrected with the same photo.
+  await goOffline(phone);
+  await phone.context().grantPermissions(['camera']);
+  await tap(phone, 'Take replacement photo');
+  await tap(phone, 'Shutter');
+  await tap(phone, 'Save replacement');
+  await expect(text(phone, 'BAT-77120 replaced with INV-60218')).toBeVisible();
+  await goOnline(phone);
+  await tap(phone, /^Needs attention/);
+  await tap(phone, 'Correct');
+  await expect(text(phone, 'On record: BAT-77120')).toBeVisible();
+  await field(phone, 'New serial').fill('BAT-90001');
+  await tap(phone, 'Save replacement');
+  await expectAllSent(phone);
 });
 
 test('acceptance 7: a unit swapped from stock the day after its warranty is not under warranty', async ({

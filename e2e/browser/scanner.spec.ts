@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import sharp from 'sharp';
 import { complaintId } from '../support/sample';
 import { button, field, tap, text } from './actions';
 import { drawBarcode, test } from './label-camera';
@@ -10,7 +11,8 @@ test('case 23: a barcode held to the camera is offered once, and fills one field
   server,
   holdUp,
 }) => {
-  await holdUp(await drawBarcode('INV-31877', { format: 'Code39' }));
+  const inShade = sharp(await drawBarcode('INV-31877', { format: 'Code39' })).linear(0.3, 40);
+  await holdUp(await inShade.toBuffer());
   const path = `/complaints/${job}/replacements/new`;
   const phone = await open('technician', { path, permissions: ['camera'] });
 

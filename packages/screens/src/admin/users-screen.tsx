@@ -11,7 +11,7 @@ export const usersSection: Section = {
   path: 'users',
   title: 'Users',
   icon: Users,
-  purpose: 'Who can sign in, and what they may do',
+  purpose: 'Roles, regions and passwords',
   addLabel: 'New user',
 };
 

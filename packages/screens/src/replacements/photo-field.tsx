@@ -4,7 +4,6 @@ import { xor } from 'es-toolkit';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
-import { useComplaint } from '../complaint/context';
 import { EvidenceGrid } from '../evidence/evidence-grid';
 import { useField } from '../forms/use-field';
 import { Button } from '../kit/button';
@@ -20,8 +19,7 @@ export function attachedPhotoIds(complaint: ComplaintFile, toggledIds: string[])
 }
 
 /** Keeps the photos that were tapped as `toggledIds`, and shows refusals of `evidenceIds`. */
-export function PhotoField(): ReactNode {
-  const complaint = useComplaint();
+export function PhotoField({ complaint }: { complaint: ComplaintFile }): ReactNode {
   const { value: toggledIds = [], onChange } = useField<string[]>('toggledIds');
   const { error } = useField('evidenceIds');
   const photos = replacementPhotos(complaint);
