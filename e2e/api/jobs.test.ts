@@ -47,7 +47,7 @@ describe('the SLA job', () => {
     while (ids.length < 250) {
       ids.push(...(await Promise.all([1, 2, 3, 4, 5].map(() => assignNew(server, 'newcomer')))));
     }
-    await makeOverdue(server, ...ids);
+    server.advanceClock(73 * HOUR_MS);
     const platform = standInPlatform(server.url);
     const calls = vi.spyOn(platform, 'fetch');
     const phone = await openPhone('newcomer', platform);

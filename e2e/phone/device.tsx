@@ -18,7 +18,7 @@ export function standInDevice(serverUrl: string) {
     alerts: standInAlerts(),
     captureView: outside.drawSignature,
     DateInput,
-    Map: null,
+    Map: Blank,
     Scanner: Blank,
     downloads: { save: async () => {} },
     print: jest.fn(async () => {}),

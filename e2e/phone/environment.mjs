@@ -2,7 +2,8 @@ import { pathToFileURL } from 'node:url';
 import { drawSignature } from '@fsc/dev/sample/pictures';
 import { standInPlatform } from '@fsc/dev/stand-ins/platform';
 import preset from 'jest-expo/jest-preset.js';
-import * as sample from '../support/sample.ts';
+import { assignNew } from '../support/alerts.ts';
+import { complaintId } from '../support/sample.ts';
 import { startServer } from '../support/server.ts';
 
 const { default: TestEnvironment } = await import(pathToFileURL(preset.testEnvironment).href);
@@ -14,6 +15,8 @@ const { default: TestEnvironment } = await import(pathToFileURL(preset.testEnvir
 export default class PhoneEnvironment extends TestEnvironment {
   async setup() {
     await super.setup();
-    this.global.outside = { ...sample, drawSignature, standInPlatform, startServer };
+    // React Native defines this as it starts, but its Jest preset does not.
+    this.global.self = this.global;
+    this.global.outside = { assignNew, complaintId, drawSignature, standInPlatform, startServer };
   }
 }

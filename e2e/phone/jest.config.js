@@ -27,6 +27,8 @@ function projectFor(platform) {
     preset: `jest-expo/${platform}`,
     testEnvironment: '<rootDir>/environment.mjs',
     resolver: 'react-native-reanimated/jest/resolver',
+    // Metro gives a phone this build, which lacks some of what the server's has.
+    moduleNameMapper: { '^joi$': 'joi/dist/joi-browser.min.js' },
     setupFiles: ['@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['expo-router/testing-library'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },

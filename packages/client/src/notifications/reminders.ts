@@ -2,8 +2,9 @@ import { ticketLabel } from '@fsc/domain/complaints/complaint';
 import type { ComplaintDocument } from '@fsc/domain/complaints/document';
 import type { Alert } from '@fsc/domain/notifications/alert';
 import { payloadOf } from '@fsc/domain/notifications/notification';
-import { isPending, remindAt } from '@fsc/domain/notifications/reminder';
-import { MINUTE_MS } from '@fsc/domain/time/calendar';
+import { isDueReminder, isPending, remindAt } from '@fsc/domain/notifications/reminder';
+import { instantAt, MINUTE_MS } from '@fsc/domain/time/calendar';
+import type { Visit } from '@fsc/domain/visits/visit';
 import { sortBy } from 'es-toolkit';
 import type { Shelf } from '../storage/shelf';
 import type { Workspace } from '../workspace';
@@ -19,6 +20,7 @@ export interface Alarms {
 export type AlarmRecord = Shelf<true>;
 
 interface Reminder {
+  visit: Visit;
   alert: Alert;
   dueInMs: number;
 }
@@ -31,6 +33,7 @@ function remindersOf({ store, state, now }: Workspace, complaint: ComplaintDocum
   return complaint.visits
     .filter((visit) => visit.technicianId === userId && isPending(visit, complaint))
     .map((visit) => ({
+      visit,
       dueInMs: Date.parse(remindAt(visit)) - Date.parse(now()),
       alert: {
         // A visit that moves gets a new reminder.
@@ -47,14 +50,15 @@ function remindersOf({ store, state, now }: Workspace, complaint: ComplaintDocum
 
 /** True for the server's reminder of a visit that this device rang for, or that is no longer due. */
 export function isSpentReminder(workspace: Workspace, record: AlarmRecord, alert: Alert): boolean {
-  const { store, state } = workspace;
+  const { store, state, now } = workspace;
   if (alert.data?.type !== 'visit-pending') return false;
   const complaint = store.get(state.view).complaints.get(alert.data.complaintId);
   if (!complaint) return false;
 
   // The corrected clock runs a little behind the server's.
+  const serverNow = instantAt(Date.parse(now()) + MINUTE_MS);
   return remindersOf(workspace, complaint)
-    .filter(({ dueInMs }) => dueInMs <= MINUTE_MS)
+    .filter(({ visit }) => isDueReminder(visit, serverNow))
     .every((reminder) => store.get(record.entries).has(reminder.alert.id));
 }
 

@@ -23,11 +23,14 @@ export function reminderWindow(now: Instant): { from: Instant; to: Instant } {
   return { from: addHours(now, -HOURS_LATE), to: addHours(now, HOURS_AHEAD) };
 }
 
-export function reminderSteps(complaint: Complaint, visits: Visit[], now: Instant): Step[] {
+export function isDueReminder({ plannedAt }: Visit, now: Instant): boolean {
   const { from, to } = reminderWindow(now);
+  return from <= plannedAt && plannedAt <= to;
+}
+
+export function reminderSteps(complaint: Complaint, visits: Visit[], now: Instant): Step[] {
   return visits
-    .filter((visit) => isPending(visit, complaint) && !visit.reminded)
-    .filter(({ plannedAt }) => from <= plannedAt && plannedAt <= to)
+    .filter((visit) => isPending(visit, complaint) && !visit.reminded && isDueReminder(visit, now))
     .map((visit) => ({
       action: 'remindVisit',
       complaint,

@@ -1,3 +1,4 @@
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   choose,
   drawSignature,
@@ -9,6 +10,7 @@ import {
   signOut,
   tap,
 } from './actions';
+import { standInAlerts } from './alerts';
 import { standInDevice } from './device';
 
 let server;
@@ -72,4 +74,51 @@ test('a complaint goes from logged to Closed on a shared phone', async () => {
     'Resolved',
     'Closed',
   ]);
+});
+
+test('each of the six tabs shows its records', async () => {
+  await launch(standInDevice(server.url));
+  await signIn('technician');
+  await tap(/Annapurna Dairy/);
+
+  const tabs = {
+    Visits: /Replaced the faulty unit/,
+    'Work log': 'The output relay has failed open.',
+    Evidence: /Defect/,
+    Parts: /INV-41062/,
+    'Sign-off': /^Work done/,
+    Overview: /milk chiller/,
+  };
+  for (const [tab, words] of Object.entries(tabs)) {
+    await openTab(tab);
+    expect(await screen.findByRole('tab', { selected: true })).toHaveTextContent(tab);
+    await expectText(words);
+  }
+});
+
+test('a tap that launches the app opens its complaint after sign-in, over the list', async () => {
+  const alerts = standInAlerts({ id: 'a reminder', complaintId: outside.complaintId('open') });
+  await launch({ ...standInDevice(server.url), alerts });
+  await signIn('technician');
+  await expectText('The app shows about half the usual generation this week.');
+
+  await tap('Back');
+  await screen.findByRole('heading', { name: 'Complaints' });
+  expect(screen.queryByRole('tab', { name: 'Overview' })).toBeNull();
+});
+
+test('signing out cancels visit reminders and empties the tray', async () => {
+  const device = standInDevice(server.url);
+  const { tray, alarmsSet } = device.alerts;
+  const titles = () => [...alarmsSet.values(), ...tray].map(({ title }) => title);
+  await launch(device);
+  await screen.findByLabelText('Username');
+  expect(await device.alerts.permission()).toBe('undecided');
+
+  await signIn('technician');
+  await outside.assignNew(server, 'technician');
+  await waitFor(() => expect(titles()).toEqual(['Visit coming up', 'New assignment']));
+
+  await signOut();
+  await waitFor(() => expect(titles()).toEqual([]));
 });
