@@ -48,7 +48,11 @@ export function RootLayout(): ReactNode {
       ) : (
         <SignInScreen />
       )}
-      <Toaster theme={isDark ? 'light' : 'dark'} toastOptions={{ titleStyle: type.label }} />
+      <Toaster
+        theme={isDark ? 'light' : 'dark'}
+        toastOptions={{ titleStyle: type.label }}
+        positionerStyle={{ maxWidth: 480, alignSelf: 'center' }}
+      />
     </>
   );
 }
