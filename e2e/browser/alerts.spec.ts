@@ -19,7 +19,7 @@ async function watchTray(page: Page) {
       }
     };
   });
-  return () => page.evaluate(() => globalThis.tray.map(({ title }) => title));
+  return () => page.evaluate<string[]>(() => globalThis.tray.map(({ title }) => title));
 }
 
 async function denyNotifications(page: Page) {
