@@ -10,8 +10,7 @@ import { newTemporaryPassword } from './temporary-password';
 
 export interface Revocation {
   userId: string;
-  /** Null from the command line. */
-  actorId: string | null;
+  actorId: string;
 }
 
 /** The journal announces any change to a user, which closes the sockets of these sessions. */
