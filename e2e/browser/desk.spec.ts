@@ -70,22 +70,26 @@ test('filters live in the address through a link, an open complaint, reload and 
     expect(await button(desk, new RegExp(`^${last.ticket} `)).count()).toBe(1);
   }).toPass({ intervals: [100], timeout: 30_000 });
 
-  await searchBox(desk).fill('inv 27755');
+  await searchBox(desk).fill('+91 ');
+  await expect(desk).toHaveURL(/q=%2B91/);
+  await searchBox(desk).pressSequentially('985');
+  await expect(desk).toHaveURL(/q=.*985/);
   await expect(cards(desk)).toHaveText([/Annapurna Dairy/]);
   await cards(desk).click();
   await expect(status(desk)).toContainText('Closed');
   await tap(desk, 'Remove filter: Helio 5 kW inverter');
+  await cards(desk).click();
   await expect(desk).not.toHaveURL(/modelId/);
 
   await desk.goBack();
   await expect(text(desk, 'Waiting for you')).toBeVisible();
   await expect(desk).not.toHaveURL(/modelId/);
   await cards(desk).click();
-  await expect(desk).toHaveURL(/complaints\/.*q=inv/);
+  await expect(desk).toHaveURL(/complaints\/.*q=%2B91/);
 
   await desk.reload();
   await expect(status(desk)).toContainText('Closed');
-  await expect(searchBox(desk)).toHaveValue('inv 27755');
+  await expect(searchBox(desk)).toHaveValue('+91 985');
   await expect(button(desk, /^Remove filter/)).toHaveText(['Closed']);
   await expect(cards(desk)).toHaveText([/Annapurna Dairy/]);
 });
@@ -121,6 +125,10 @@ test('a supervisor assigns, reviews and closes by keyboard alone', async ({ open
 
   await press(button(desk, 'Return to the list'), { via: 'Shift+Tab' });
   await press(button(desk, 'Remove filter: To review'));
+  await press(button(desk, 'Filters'), { via: 'Shift+Tab' });
+  await expect(desk.getByRole('dialog')).toBeVisible();
+  await desk.keyboard.press('Escape');
+  await expect(desk.getByRole('dialog')).toBeHidden();
   await tabTo(searchBox(desk), 'Shift+Tab');
   await desk.keyboard.type('kale');
   await expect(cards(desk)).toHaveText([/Mahesh Kale.*Sneha Jadhav/]);

@@ -91,9 +91,9 @@ export const complaintFilters = Joi.object<ComplaintFilters>(filterFields).fork(
 /** The filters as the parameters of an address. */
 export function filterParams(filters: ComplaintFilters): Record<string, string> {
   const params = Object.entries(filters).map(
-    ([name, value = '']) => [name, String(value)] as const,
+    ([name, value = '']) => [name, String(value).trim()] as const,
   );
-  return Object.fromEntries(params.filter(([, value]) => value.trim() !== ''));
+  return Object.fromEntries(params.filter(([, value]) => value !== ''));
 }
 
 /** The filters as a query string, which is the same for the same filters and empty for none. */
