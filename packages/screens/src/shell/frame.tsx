@@ -37,5 +37,5 @@ export function Frame({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   across: { flexDirection: 'row' },
-  list: { width: '36%', minWidth: 340, maxWidth: 440, borderRightWidth: 1 },
+  list: { width: '36%', minWidth: 376, maxWidth: 440, borderRightWidth: 1 },
 });
