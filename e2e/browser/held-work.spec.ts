@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { complaintId, userId } from '../support/sample';
-import { button, field, openTab, syncLine, tap, text } from './actions';
+import { button, expectAllSent, field, openTab, syncLine, tap, text } from './actions';
 import { DESK, test } from './fixtures';
 import { goOffline, goOnline } from './network';
 
@@ -22,6 +22,7 @@ test('case 8: both people see held work, and the supervisor accepts it', async (
   await supervisor.command('assignComplaint', { complaintId: id, assigneeId: userId('newcomer') });
   await goOnline(phone);
 
+  await expectAllSent(phone);
   await expect(text(phone, 'Waiting for a supervisor')).toBeVisible();
   await expect(text(phone, note)).toBeVisible();
   await expect(text(desk, note)).toBeVisible();

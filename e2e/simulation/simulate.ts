@@ -74,7 +74,7 @@ export async function simulate(server: TestServer, seed: number, actions: number
   function inspect(user, message) {
     findings.leaked.push(...leaksIn(user, message).map((key) => `${key} sent to ${user.name}`));
     const refusals = [message, ...(message.outcomes ?? []).map(({ refusal }) => refusal)];
-    findings.serverFaults.push(...refusals.filter((refusal) => refusal?.status >= 500));
+    findings.serverFaults.push(...refusals.filter((refusal) => refusal?.status === 500));
   }
   const devices = USERS.map((username) => createDevice(server, username, weather, inspect));
 

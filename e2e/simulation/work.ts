@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { sampleId } from '@fsc/dev/sample/ids';
 import { mayManage, mayWorkOn } from '@fsc/domain/access/permissions';
+import { priorities } from '@fsc/domain/complaints/complaint';
 import { currentSignOff } from '@fsc/domain/sign-off/sign-off';
 import { currentResolution } from '@fsc/domain/work-logs/work-log';
+import { without } from 'es-toolkit';
 import sharp from 'sharp';
 import { newComplaint, userId } from '../support/sample';
 
@@ -61,7 +63,10 @@ function nextStep(job, dice) {
 }
 
 function reassign(job, dice) {
-  return ['assignComplaint', { assigneeId: dice.pick(staffOf[job.regionId]) }];
+  return [
+    'assignComplaint',
+    { assigneeId: dice.pick(without(staffOf[job.regionId], job.assigneeId)) },
+  ];
 }
 
 function visit({ visits, dueAt }) {
@@ -97,7 +102,7 @@ const fieldWork = [
 const deskWork = [
   ...fieldWork,
   ...Array(3).fill(reassign),
-  (_job, dice) => ['changePriority', { priority: dice.pick(['P1', 'P2', 'P3']) }],
+  (job, dice) => ['changePriority', { priority: dice.pick(without(priorities, job.priority)) }],
 ];
 
 async function takePhoto({ session, get }, { hardware }, complaintId) {

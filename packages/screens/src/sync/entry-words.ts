@@ -16,6 +16,8 @@ const TYPED_FIELDS = [
   'address',
   'description',
   'testName',
+  'reading',
+  'verdict',
   'text',
   'nextAction',
   'outcome',
@@ -35,6 +37,10 @@ export function titleOf(work: Pick<OutboxEntry, 'name' | 'input'>): string {
 /** The words in an unsent command, so that they can be read even if it never goes through. */
 export function wordsOf({ input }: Pick<OutboxEntry, 'input'>): string {
   const values = new Map<string, unknown>(Object.entries(input));
+  if (values.has('pass')) {
+    values.set('reading', [values.get('value'), values.get('unit')].join(' ').trim() || null);
+    values.set('verdict', values.get('pass') ? 'Pass' : 'Fail');
+  }
   return TYPED_FIELDS.map((field) => values.get(field))
     .filter((value) => typeof value === 'string')
     .join(' · ');
