@@ -19,17 +19,20 @@ export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode 
   const preview = useRef<HTMLVideoElement>(null);
 
   useEffect(() => {
+    const video = preview.current;
+    if (!video) return;
     let isCurrent = true;
     const opening = openCamera(mode);
     onStatus('starting');
     opening.then(
       (stream) => {
-        if (isCurrent && preview.current) preview.current.srcObject = stream;
+        if (isCurrent) video.srcObject = stream;
       },
       (error) => isCurrent && onStatus(statusAfter(error)),
     );
     return () => {
       isCurrent = false;
+      video.srcObject = null;
       opening.then((stream) => stream.getTracks().forEach((track) => track.stop()), noop);
     };
   }, [mode, onStatus]);

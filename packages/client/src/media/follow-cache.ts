@@ -13,7 +13,7 @@ function summaryOf(items: Pictured[]): string {
  * Keeps the copies in step with the cache. The user's own open jobs get theirs in advance, so that
  * a report can be made on site. Any other picture is kept once it has been seen.
  */
-export function followCache(workspace: Workspace, pictures: Pictures): void {
+export function followCache(workspace: Workspace, pictures: Pictures): (() => void)[] {
   const { store, state, isOnline, signal } = workspace;
   const fetching = new Mutex();
   const complaints = atom((get) => [...get(state.view).complaints.values()]);
@@ -40,8 +40,7 @@ export function followCache(workspace: Workspace, pictures: Pictures): void {
   const cachedSummary = atom((get) => summaryOf(get(complaints).flatMap(picturedIn)));
   const wantedSummary = atom((get) => `${get(isOnline)} ${summaryOf(get(wanted))}`);
 
-  signal.addEventListener('abort', store.sub(cachedSummary, tidy));
-  signal.addEventListener('abort', store.sub(wantedSummary, keep));
   tidy();
   keep();
+  return [store.sub(cachedSummary, tidy), store.sub(wantedSummary, keep)];
 }

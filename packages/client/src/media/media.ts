@@ -37,9 +37,9 @@ function saving(work: Promise<unknown>): Saving {
 }
 
 /** Sends whenever there is something new to send, or a new chance of getting through. */
-function sendByItself(workspace: Workspace, queue: Queue, uploader: Uploader): void {
-  const { platform, store, isOnline, events, signal } = workspace;
-  const stops = [
+function sendByItself(workspace: Workspace, queue: Queue, uploader: Uploader): (() => void)[] {
+  const { platform, store, isOnline, events } = workspace;
+  return [
     store.sub(queue.uploads, () => {
       if (store.get(queue.uploads).length > 0) void uploader.run();
     }),
@@ -54,7 +54,6 @@ function sendByItself(workspace: Workspace, queue: Queue, uploader: Uploader): v
       if (addsEvidence(entry)) void saving(queue.end(entry.input.id));
     }),
   ];
-  signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
 }
 
 /** An app that is killed while adding or ending an upload can leave a file with no entry. */
@@ -85,8 +84,7 @@ export async function openMedia(
   if (store.get(queue.shelf.damaged).length === 0) {
     removeStrayOriginals(workspace, queue).catch(noop);
   }
-  followCache(workspace, pictures);
-  sendByItself(workspace, queue, uploader);
+  const stops = [...followCache(workspace, pictures), ...sendByItself(workspace, queue, uploader)];
 
   return {
     uploads: queue.uploads,
@@ -119,6 +117,7 @@ export async function openMedia(
     setVideosWaitForWifi: (shouldWait) =>
       saving(queue.preferences.change(() => ({ put: [[WAIT_FOR_WIFI, shouldWait]] }))),
     async close({ wipeCache }) {
+      for (const stop of stops) stop();
       queue.shelf.close();
       queue.preferences.close();
       if (wipeCache) await pictures.wipe();

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 
 const KILOBYTE = 1024;
 const SMALLEST_BYTES = 16 * KILOBYTE;
-const LARGEST_BYTES = 2048 * KILOBYTE;
+const LARGEST_BYTES = 1024 * KILOBYTE;
 const AIM_MS = 3000;
 
 export const FIRST_PIECE_BYTES = 128 * KILOBYTE;

@@ -2,6 +2,7 @@ import { evidenceLimits } from '@fsc/domain/evidence/limits';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Video from 'lucide-react-native/icons/video';
 import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { Button } from '../kit/button';
 import { Text } from '../kit/text';
 import { formatSeconds } from './measures';
@@ -31,7 +32,14 @@ interface Props {
 }
 
 export function RecordButton({ recording, disabled, onStart }: Props): ReactNode {
-  useEffect(() => () => recording?.abort(), [recording]);
+  // A phone call or Back ends the clip and keeps it, before the system takes the camera away.
+  useEffect(() => {
+    const leaving = AppState.addEventListener('change', () => recording?.abort());
+    return () => {
+      leaving.remove();
+      recording?.abort();
+    };
+  }, [recording]);
 
   if (!recording) {
     return <Button label="Record" look="main" icon={Video} disabled={disabled} onPress={onStart} />;
