@@ -2,7 +2,7 @@ import type { CameraStatus, ViewfinderProps } from '@fsc/screens/device/media';
 import { invariant, noop } from 'es-toolkit';
 import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
 import { fileOf, jpegOf } from './files';
-import { record } from './record';
+import { record, stopTracks } from './record';
 
 function openCamera(mode: ViewfinderProps['mode']): Promise<MediaStream> {
   const video = { facingMode: 'environment', width: { ideal: mode === 'photo' ? 2560 : 1280 } };
@@ -33,7 +33,7 @@ export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode 
     return () => {
       isCurrent = false;
       video.srcObject = null;
-      opening.then((stream) => stream.getTracks().forEach((track) => track.stop()), noop);
+      opening.then(stopTracks, noop);
     };
   }, [mode, onStatus]);
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { CameraStatus } from '../device/media';
 import { EmptyState, Loading } from '../kit/states';
-import { radius, useColours } from '../kit/theme';
+import { paper, radius, useColours } from '../kit/theme';
 
 /** The title, the tags and the buttons. The picture gets the rest of the window. */
 const AROUND_THE_PICTURE = 420;
@@ -27,7 +27,8 @@ interface Props {
 
 /** Holds the viewfinder, and says why there is no picture while there is none. */
 export function CameraFrame({ status, children }: Props): ReactNode {
-  const backgroundColor = useColours().surface;
+  const { surface } = useColours();
+  const backgroundColor = status === 'ready' ? paper.ink : surface;
   const minHeight = clamp(useWindowDimensions().height - AROUND_THE_PICTURE, 200, 546);
   const isBlocked = status === 'denied' || status === 'unavailable';
 

@@ -15,6 +15,8 @@ import { UploadState } from './upload-state';
 import { Viewer } from './viewer';
 
 const TILE_WIDTH = 190;
+/** A hair under the whole, so that rounding never pushes a row's last tile down. */
+const ROW_PERCENT = 99.9;
 
 interface TileProps {
   item: Evidence;
@@ -81,7 +83,7 @@ export function EvidenceGrid({ items, selectedIds = [], onToggle }: Props): Reac
       }
     >
       {items.map((item) => (
-        <View key={item.id} style={[styles.cell, { width: `${Math.floor(100 / columns)}%` }]}>
+        <View key={item.id} style={[styles.cell, { width: `${ROW_PERCENT / columns}%` }]}>
           <Tile
             item={item}
             isSelected={onToggle && selectedIds.includes(item.id)}

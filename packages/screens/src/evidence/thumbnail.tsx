@@ -4,7 +4,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { Icon } from '../kit/icon';
-import { Column } from '../kit/layout';
+import { Column, Inline } from '../kit/layout';
 import { Text } from '../kit/text';
 import { useColours } from '../kit/theme';
 import { formatSeconds } from './measures';
@@ -18,10 +18,10 @@ function PhotoFace({ item }: { item: Evidence }): ReactNode {
 
 function VideoFace({ item: { durationSeconds } }: { item: Evidence }): ReactNode {
   return (
-    <>
-      <Icon glyph={CirclePlay} size={40} />
+    <Inline gap="xs">
+      <Icon glyph={CirclePlay} size={28} />
       {durationSeconds !== null && <Text kind="label">{formatSeconds(durationSeconds)}</Text>}
-    </>
+    </Inline>
   );
 }
 

@@ -69,7 +69,7 @@ export function Viewer(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: space.s, marginLeft: -space.m },
+  bar: { paddingVertical: space.xs, marginLeft: -space.m },
   across: { flexDirection: 'row' },
   stage: {
     alignItems: 'center',
