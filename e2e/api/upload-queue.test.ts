@@ -56,7 +56,7 @@ test('case 3: an item left uploading by a killed app restarts by itself, where i
 }) => {
   const phone = await openPhone('technician');
   const photo = await makePhoto(MEGABYTE);
-  let killed;
+  let killed = Promise.resolve();
   const puts = watchPuts(phone, (count) => count === 2 && (killed = phone.client.close()));
   await capture(phone, photo);
   await expect.poll(() => puts).toHaveLength(2);

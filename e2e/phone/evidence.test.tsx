@@ -49,7 +49,7 @@ function mockTemporary(name: string) {
 }
 
 function MockCamera({ onStarted }) {
-  useEffect(() => void setTimeout(onStarted), [onStarted]);
+  useEffect(() => void setTimeout(() => onStarted()), [onStarted]);
   return null;
 }
 

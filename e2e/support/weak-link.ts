@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 
 /** A loopback relay between a phone and a test's server, which counts bytes and can be cut. */
 export async function openWeakLink(serverUrl: string) {
@@ -26,7 +26,7 @@ export async function openWeakLink(serverUrl: string) {
   await once(relay.listen(0, '127.0.0.1'), 'listening');
 
   const link = {
-    url: `http://127.0.0.1:${(relay.address() as AddressInfo).port}`,
+    url: `http://127.0.0.1:${relay.address().port}`,
     serverUrl,
     /** From phone to server, headers included. */
     sentBytes: 0,
