@@ -6,11 +6,13 @@ import { FormContext } from '../forms/use-field';
 import { useForm } from '../forms/use-form';
 import { Banner } from '../kit/banner';
 import { Detail } from '../kit/text';
+import { useClearedAlerts } from '../notifications/use-alerts';
 import { useClient } from '../session/context';
 import { Door } from './door';
 import { PasswordField } from './password-field';
 
 export function SignInScreen(): ReactNode {
+  useClearedAlerts();
   const client = useClient();
   const signOutReason = useAtomValue(client.signOutReason);
   const form = useForm({
