@@ -113,4 +113,3 @@ test('an uploader who has lost the complaint can finish, but no longer look', as
   expect((await technician.get(upload.path())).status).toBe(403);
   expect((await anyone.get(link)).status).toBe(403);
 });
-

@@ -3,6 +3,7 @@ import { drawSignature } from '@fsc/dev/sample/pictures';
 import { standInPlatform } from '@fsc/dev/stand-ins/platform';
 import preset from 'jest-expo/jest-preset.js';
 import { assignNew } from '../support/alerts.ts';
+import { makePhoto, makeVideo } from '../support/media-files.ts';
 import { complaintId } from '../support/sample.ts';
 import { startServer } from '../support/server.ts';
 
@@ -17,6 +18,14 @@ export default class PhoneEnvironment extends TestEnvironment {
     await super.setup();
     // React Native defines this as it starts, but its Jest preset does not.
     this.global.self = this.global;
-    this.global.outside = { assignNew, complaintId, drawSignature, standInPlatform, startServer };
+    this.global.outside = {
+      assignNew,
+      complaintId,
+      drawSignature,
+      makePhoto,
+      makeVideo,
+      standInPlatform,
+      startServer,
+    };
   }
 }

@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
-import { sampleId } from '@fsc/dev/sample/ids';
 import { screen, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { files } from '../../apps/phone/src/media/files';
@@ -68,7 +67,7 @@ afterEach(async () => {
 test('case 6: queued media outlasts an emptied cache and a renamed documents folder', async () => {
   const device = standInDevice(server.url);
   const supervisor = await server.as('supervisor');
-  const { id, ticketNo } = await supervisor.complaint(sampleId('complaint', 'open'));
+  const { id, ticketNo } = await supervisor.complaint(outside.complaintId('open'));
   const expectQueued = (count) =>
     waitFor(() => expect(screen.getAllByText('Queued')).toHaveLength(count));
   await launch({ ...device, media, platform: { ...device.platform, files } });
