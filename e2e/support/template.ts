@@ -16,7 +16,8 @@ export async function scratchSettings() {
 
   async function remove() {
     await dropDatabase(databaseUrl);
-    await rm(mediaDir, { recursive: true, force: true });
+    // A small copy of a photo, asked for by a phone that has since closed, may still be being written.
+    await rm(mediaDir, { recursive: true, maxRetries: 5, force: true });
   }
   return { settings: readSettings(environment), environment, remove };
 }
