@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { complaintId } from '../support/sample';
 import { button, field, tap, text } from './actions';
 import { drawBarcode, test } from './label-camera';
+import { goOffline } from './network';
 
 const job = complaintId('inProgress');
 
@@ -14,7 +15,16 @@ test('case 23: a barcode held to the camera is offered once, and fills one field
   const inShade = sharp(await drawBarcode('INV-31877', { format: 'Code39' })).linear(0.3, 40);
   await holdUp(await inShade.toBuffer());
   const path = `/complaints/${job}/replacements/new`;
-  const phone = await open('technician', { path, permissions: ['camera'] });
+  const phone = await open('technician', {
+    path,
+    permissions: ['camera'],
+    serviceWorkers: 'allow',
+  });
+  // The decoder comes with the app, so the first scan needs no signal.
+  await expect
+    .poll(() => phone.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe('activated');
+  await goOffline(phone);
 
   await tap(phone, 'Scan old serial');
   await expect(button(phone, /^Use /)).toHaveText(['Use INV-31877']);
