@@ -42,6 +42,12 @@ async function typeLog(page: Page, details: string) {
   await field(page, 'Details').fill(details);
 }
 
+async function saveUnsent(page: Page) {
+  await tap(page, 'Save entry');
+  await expect(page).not.toHaveURL(/\/log/);
+  await expect(syncLine(page)).toHaveText(/1 pending sync/);
+}
+
 /** Replaces the build with one whose main bundle has other code, and so another name. */
 async function publishNextRelease(folder: string) {
   const page = path.join(folder, 'index.html');
@@ -66,8 +72,7 @@ test('the built app reloads with no network, with its scanner and unsent work', 
   await goOffline(page);
   await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
   await typeLog(page, 'Written with no signal');
-  await tap(page, 'Save entry');
-  await expect(syncLine(page)).toHaveText(/1 pending sync/);
+  await saveUnsent(page);
 
   let requestsServed = 0;
   server.app.server.on('request', ({ url }) => (requestsServed += url === '/sw.js' ? 0 : 1));
@@ -110,8 +115,7 @@ test('a new release waits for the user, and loses nothing', async ({ open, relea
   expect(await page.evaluate(() => globalThis.release)).toBeUndefined();
 
   await goOffline(page);
-  await tap(page, 'Save entry');
-  await expect(syncLine(page)).toHaveText(/1 pending sync/);
+  await saveUnsent(page);
   await Promise.all([page.waitForEvent('load'), tap(page, 'Reload')]);
 
   expect(await page.evaluate(() => globalThis.release)).toBe(2);
