@@ -146,6 +146,7 @@ test('a file that cannot be read, or is past a limit, gets a sentence that says 
     [Buffer.from('d0cf11e0a1b11ae100000000', 'hex'), 400, 'Save it as CSV or as .xlsx'],
     [book.subarray(0, book.length - 40), 400, 'cannot be read'],
     [zipSync({ 'content.xml': strToU8('<a/>') }), 400, 'cannot be read'],
+    [Buffer.alloc(51 * 1024 * 1024, 'a'), 413, 'up to 50 MB'],
     [await claimingSize(100), 400, 'cannot be read'],
     [await claimingSize(2 ** 31), 413, '250 MB once unpacked'],
     [await withSheetXml('<row><c r="XFD1"><v>1</v></c></row>'), 413, '200 columns'],

@@ -69,7 +69,7 @@ function plainDay(cell: string, timeZone: string): Day | undefined {
 /** 25/03 can only be day first and 03/25 month first. A column with both, or neither, shows none. */
 function orderShownBy(column: string[]): DateOrder | undefined {
   const shown = new Set<DateOrder>();
-  for (const cell of new Set(column)) {
+  for (const cell of column) {
     const [, first, second] = /^(\d\d?)[\s./-]+(\d\d?)[\s./-]+\d/.exec(asPlainCode(cell)) ?? [];
     if (Number(first) > 12 && Number(second) <= 12) shown.add('dmy');
     if (Number(second) > 12 && Number(first) <= 12) shown.add('mdy');

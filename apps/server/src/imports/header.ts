@@ -1,6 +1,6 @@
 import { fold } from '@fsc/domain/search/fold';
 import type { Column } from '@fsc/domain/transfers/columns';
-import { maxBy } from 'es-toolkit';
+import { maxBy, memoize } from 'es-toolkit';
 import { tidy } from './cells';
 import { ROWS_BEFORE_DATA, type SheetRow } from './files/sheet';
 
@@ -19,15 +19,19 @@ function headingIn(cell: string): string {
   return tidy(cell.slice(0, LONGEST_HEADING)).replace(/\s+/g, ' ');
 }
 
-/** 2 for the column's own name, 1 for another name for it, and 0 for neither. */
-function likeness(heading: string, { name, label, aliases }: Column): number {
-  const folded = fold(heading);
-  if (folded === fold(name)) return 2;
+/** A column's folded names, its own first. */
+const namesOf = memoize(({ name, label, aliases }: Column) => [name, label, ...aliases].map(fold));
 
-  // As in "Install date (dd/mm/yyyy)".
-  const withoutHint = fold(heading.replace(/[([].*/, ''));
-  const known = [name, label, ...aliases].map(fold);
-  return known.includes(folded) || known.includes(withoutHint) ? 1 : 0;
+/** A heading as it stands, and without a hint such as the one in "Install date (dd/mm/yyyy)". */
+function readingsOf(heading: string): string[] {
+  return [fold(heading), fold(heading.replace(/[([].*/, ''))];
+}
+
+/** 2 for the column's own name, 1 for another name for it, and 0 for neither. */
+function likeness(heading: string, column: Column): number {
+  const [readings, names] = [readingsOf(heading), namesOf(column)];
+  if (readings[0] === names[0]) return 2;
+  return readings.some((reading) => names.includes(reading)) ? 1 : 0;
 }
 
 function filledCells({ cells }: SheetRow): string[] {
@@ -35,8 +39,8 @@ function filledCells({ cells }: SheetRow): string[] {
 }
 
 export function countRecognised(row: SheetRow, columns: Column[]): number {
-  const cells = filledCells(row);
-  return columns.filter((column) => cells.some((cell) => likeness(cell, column) > 0)).length;
+  const readings = new Set(filledCells(row).flatMap(readingsOf));
+  return columns.filter((column) => namesOf(column).some((name) => readings.has(name))).length;
 }
 
 export function rateHeader(row: SheetRow | undefined, columns: Column[]): number {

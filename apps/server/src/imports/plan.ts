@@ -23,18 +23,9 @@ interface Planning {
   importer: Importer;
   timeZone: string;
   dateOrder?: DateOrder;
-  onChecked: (rows: number) => void;
-}
-
-export interface Batch {
-  step: Step;
-  /** How many of the file's rows are dealt with once this is saved. */
-  done: number;
-}
-
-export interface Plan {
-  report: ImportReport;
-  batches: Batch[];
+  /** Left out in a dry run. It gets no more batches once a row has an error. */
+  save?: (batch: Step) => void;
+  onDone: (rows: number) => void;
 }
 
 function outcomeOf(kind: ImportKind, changes: Change[]): RowOutcome {
@@ -42,9 +33,9 @@ function outcomeOf(kind: ImportKind, changes: Change[]): RowOutcome {
   return changes.length > 0 ? 'updated' : 'unchanged';
 }
 
-/** Checks every row and works out what it changes. Nothing is written. */
-export async function planImport(planning: Planning): Promise<Plan> {
-  const { kind, table, importer, onChecked } = planning;
+/** Checks every row and works out what it changes, a batch at a time. */
+export async function planImport(planning: Planning): Promise<ImportReport> {
+  const { kind, table, importer, save, onDone } = planning;
   const columns = columnsOf[kind];
   const [keyColumn] = columns;
   const read = rowReader({ ...planning, columns, schema: importer.schema });
@@ -87,7 +78,6 @@ export async function planImport(planning: Planning): Promise<Plan> {
     return changes;
   }
 
-  const batches: Batch[] = [];
   let done = 0;
   for (const sources of chunk(table.rows, BATCH_ROWS)) {
     await letOthersRun();
@@ -97,8 +87,9 @@ export async function planImport(planning: Planning): Promise<Plan> {
 
     done += sources.length;
     const detail = `${kindLabels[kind]}, rows ${sources[0]?.number}–${sources.at(-1)?.number}`;
-    if (changes.length > 0) batches.push({ step: { action: 'importRows', detail, changes }, done });
-    onChecked(done);
+    if (changes.length > 0 && report.errorCount === 0)
+      save?.({ action: 'importRows', detail, changes });
+    onDone(done);
   }
-  return { report, batches };
+  return report;
 }

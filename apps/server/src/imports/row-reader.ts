@@ -32,11 +32,11 @@ interface Reading<Fields> {
   dateOrder?: DateOrder;
 }
 
-function faultOfRow(table: Table, row: SheetRow): string | undefined {
-  if (table.isShifted(row)) {
+function faultOfRow(table: Table, { number, cells }: SheetRow): string | undefined {
+  if (table.isShifted(cells)) {
     return 'The row has more cells than the header. Put quotes around text that holds the separator';
   }
-  const isTotals = row === table.rows.at(-1) && TOTALS.test(row.cells.find(Boolean) ?? '');
+  const isTotals = number === table.rows.at(-1)?.number && TOTALS.test(cells.find(Boolean) ?? '');
   return isTotals ? 'This is a row of totals. Delete it' : undefined;
 }
 
@@ -46,18 +46,19 @@ export function rowReader<Fields>(reading: Reading<Fields>): (row: SheetRow) => 
 
   const dateReaders = new Map<Column, ReadDate>();
   for (const column of columns.filter(({ type }) => type === 'date')) {
-    const cells = table.rows.map((row) => table.cell(row, column));
-    dateReaders.set(column, dateReader(cells, timeZone, dateOrder));
+    const dates = new Set<string>();
+    for (const { cells } of table.rows) dates.add(table.cell(cells, column));
+    dateReaders.set(column, dateReader([...dates], timeZone, dateOrder));
   }
 
-  return (row) => {
-    const read: ReadRow<Fields> = { number: row.number, cells: {}, faults: {} };
-    const rowFault = faultOfRow(table, row);
+  return ({ number, cells }) => {
+    const read: ReadRow<Fields> = { number, cells: {}, faults: {} };
+    const rowFault = faultOfRow(table, { number, cells });
     if (rowFault) return { ...read, faults: { [WHOLE_ROW]: rowFault } };
 
     const input: Record<string, string> = {};
     for (const column of columns) {
-      const cell = table.cell(row, column);
+      const cell = table.cell(cells, column);
       const value = valueOfCell(cell, column);
       if (value === '') continue;
 
@@ -68,8 +69,10 @@ export function rowReader<Fields>(reading: Reading<Fields>): (row: SheetRow) => 
       input[column.name] = typeof day === 'string' ? day : value;
     }
 
-    const { value, refusal } = validate(schema, input);
+    // joi is much quicker with no options, so only a row that fails is asked for all its sentences.
+    const { value, error } = schema.validate(input);
+    if (error) read.faults = { ...validate(schema, input).refusal?.fields, ...read.faults };
     if (Object.keys(read.faults).length === 0) read.fields = value;
-    return { ...read, faults: { ...refusal?.fields, ...read.faults } };
+    return read;
   };
 }

@@ -18,9 +18,9 @@ import {
 export interface Table {
   layout: Layout;
   rows: SheetRow[];
-  cell: (row: SheetRow, column: Column) => string;
+  cell: (cells: string[], column: Column) => string;
   /** True when a stray separator has pushed a CSV row's cells out from under their headings. */
-  isShifted: (row: SheetRow) => boolean;
+  isShifted: (cells: string[]) => boolean;
   /** What the admin must answer before any row can be read. */
   questions: ImportError[];
 }
@@ -94,9 +94,10 @@ export async function readTable(
   const header = sheet && findHeader(sheet.rows, columns);
   if (!header) throw unreadable('The file is empty');
 
+  const headerCells = header.cells;
   // A report that was laid out for printing repeats its header on each page.
   const rows = sheet.rows.filter(
-    ({ number, cells }) => number > header.number && !isEqual(cells, header.cells),
+    ({ number, cells }) => number > header.number && !isEqual(cells, headerCells),
   );
   const headings = headingsOf(header, rows);
   const { sources, unmatched } = matchColumns(columns, headings, options);
@@ -110,11 +111,11 @@ export async function readTable(
   return {
     rows,
     questions: [...questions].map(([column, message]) => ({ row: header.number, column, message })),
-    cell({ cells }, { name }) {
+    cell(cells, { name }) {
       const source = sources.get(name);
       return (source && cells[source.index]?.trim()) || (options.values?.[name] ?? '');
     },
-    isShifted: ({ cells }) => sheet.name === null && cells.slice(header.cells.length).some(Boolean),
+    isShifted: (cells) => sheet.name === null && cells.slice(headerCells.length).some(Boolean),
     layout: {
       sheets: compact(sheets.map(({ name }) => name)),
       sheet: likeliest.length > 1 ? null : sheet.name,

@@ -24,12 +24,15 @@ export interface Journal {
   addReceipt: (receipt: Receipt) => void;
   /** Writes what has been recorded so far, so that the transaction's next query sees it. */
   flush: () => Promise<void>;
+  /** Writes a step that is on no complaint, and keeps none of it in memory. All devices then sync. */
+  saveInBulk: (step: Step, actorId: Stamp['actorId']) => void;
 }
 
 interface Written {
   steps: AuditedStep[];
   notificationIds: string[];
   openedVersions: Map<string, Version>;
+  inBulk?: boolean;
 }
 
 function createJournal({ clock, media }: Services, tx: Transaction, written: Written): Journal {
@@ -64,6 +67,11 @@ function createJournal({ clock, media }: Services, tx: Transaction, written: Wri
       await Promise.all(files.map(({ key, bytes }) => media.write(key, bytes)));
       tx.commitWith(save());
     },
+    saveInBulk(step, actorId) {
+      const at = clock.now();
+      written.inBulk = true;
+      tx.commitWith(tx.rows(saveStatement(audit([step], { actorId, at, receivedAt: at }), [])));
+    },
   };
 }
 
@@ -91,6 +99,7 @@ export async function inJournal<Result>(
   }
 
   services.bus.publish(eventsFor(written.steps, written.openedVersions));
+  if (written.inBulk) services.bus.publish([{ kind: 'everything' }]);
   await deliverNotifications(services, written.notificationIds);
   await removeDeletedMedia(services, written.steps);
   return result;

@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
-import { pipeline } from 'node:stream/promises';
+import { Readable } from 'node:stream';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { RefusalError } from '@fsc/domain/refusals';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAll } from 'csv-parse/sync';
@@ -24,44 +24,40 @@ const lenient: Options = {
   ignore_last_delimiters: EXCEL_COLUMNS,
 };
 
-/** A byte-order mark overrules the encoding given. Excel's plain CSV is Windows-1252. */
-function asUtf8(file: Buffer): Buffer {
-  const text = legacyHookDecode(file, isUtf8(file) ? 'utf-8' : 'windows-1252');
-  const isBinary = text.slice(0, 16).includes('\0');
-  if (isBinary) throw new RefusalError('unreadable-file');
-  return Buffer.from(text);
-}
-
-function firstRows(text: Buffer, delimiter: string): SheetRow[] {
+function firstRows(start: string, delimiter: string): SheetRow[] {
   const options = { ...lenient, delimiter, skip_records_with_error: true };
-  return parseAll(text.subarray(0, CHUNK_BYTES), options).map((cells, index) => ({
+  return parseAll(start, options).map((cells, index) => ({
     number: index + 1,
     cells,
   }));
 }
 
-async function* inChunks(text: Buffer): AsyncGenerator<Buffer> {
-  for (let start = 0; start < text.length; start += CHUNK_BYTES) {
-    yield text.subarray(start, start + CHUNK_BYTES);
+async function* textOf(file: Buffer, encoding: string): AsyncGenerator<string> {
+  const decoder = new TextDecoder(encoding);
+  for (let start = 0; start < file.length; start += CHUNK_BYTES) {
+    yield decoder.decode(file.subarray(start, start + CHUNK_BYTES), { stream: true });
     await letOthersRun();
   }
 }
 
 /** The separator is the one under which the header makes most sense. */
 export async function readCsv(file: Buffer, rate: RateRows, addRow: AddRow): Promise<Sheet> {
-  const text = asUtf8(file);
-  const delimiter = maxBy(SEPARATORS, (separator) => rate(firstRows(text, separator)));
+  // Excel's plain CSV is Windows-1252.
+  const encoding = getBOMEncoding(file) ?? (isUtf8(file) ? 'utf-8' : 'windows-1252');
+  const start = new TextDecoder(encoding).decode(file.subarray(0, CHUNK_BYTES));
+  const isBinary = start.slice(0, 16).includes('\0');
+  if (isBinary) throw new RefusalError('unreadable-file');
+
+  const delimiter = maxBy(SEPARATORS, (separator) => rate(firstRows(start, separator)));
+  const parser = parse({ ...lenient, delimiter });
   const sheet: Sheet = { name: null, rows: [] };
 
-  const parser = parse({
-    ...lenient,
-    delimiter,
-    on_record(cells, { records }) {
-      addRow(sheet, { number: records, cells });
-      return null;
-    },
-  });
-  await pipeline(inChunks(text), parser.resume()).catch((error: unknown) => {
+  async function collect(records: AsyncIterable<string[]>): Promise<void> {
+    let number = 0;
+    for await (const cells of records) addRow(sheet, { number: (number += 1), cells });
+  }
+
+  await collect(Readable.from(textOf(file, encoding)).pipe(parser)).catch((error: unknown) => {
     if (!(error instanceof CsvError)) throw error;
     throw unreadable(`Row ${parser.info.records + 1} opens a quotation mark and does not close it`);
   });

@@ -32,6 +32,21 @@ export function tooLarge(limit: string): RefusalError {
   return new RefusalError({ ...refuse('import-too-large'), detail });
 }
 
+/** One string takes under half the memory of an array of them. No cell has a use for NUL. */
+class PackedRow implements SheetRow {
+  readonly number: number;
+  readonly #text: string;
+
+  constructor({ number, cells }: SheetRow) {
+    this.number = number;
+    this.#text = cells.map((cell) => cell.replaceAll('\0', '')).join('\0');
+  }
+
+  get cells(): string[] {
+    return this.#text.split('\0');
+  }
+}
+
 /** Gathers one file's rows, and stops the reading as soon as it passes a limit. */
 export function rowCollector(onRead: (rows: number) => void): AddRow {
   const read = { rows: 0, cells: 0, characters: 0 };
@@ -39,7 +54,7 @@ export function rowCollector(onRead: (rows: number) => void): AddRow {
   return (sheet, row) => {
     const width = row.cells.findLastIndex((cell) => cell.trim() !== '') + 1;
     if (width === 0) return;
-    sheet.rows.push(row);
+    sheet.rows.push(new PackedRow(row));
     read.rows += 1;
     read.cells += row.cells.length;
     read.characters += sumBy(row.cells, (cell) => cell.length);

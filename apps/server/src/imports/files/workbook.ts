@@ -25,6 +25,13 @@ const FIRST_INEXACT = 1e15;
 /** A format such as `0000000000`, which is how a number cell shows its leading zeros. */
 const ZERO_PADDED = /^[^.,%+]*00[^.,%+]*$/;
 
+/** Excel itself allows 65,490 styles, and has far fewer of any other definition. */
+const MOST_DEFINITIONS = 100_000;
+
+function requireFew(definitions: number): void {
+  if (definitions > MOST_DEFINITIONS) throw new RefusalError('unreadable-file');
+}
+
 export const showPlainly: ShowNumber = (value) =>
   Math.abs(value) < FIRST_INEXACT ? String(value) : value.toExponential(5).toUpperCase();
 
@@ -71,10 +78,12 @@ async function readStyles(
   const patterns = new Map<number, string | undefined>();
   const styles: ShowNumber[] = [];
   await readXml(path, {
-    numFmt: ({ attributes }) => patterns.set(Number(attributes.numFmtId), attributes.formatCode),
+    numFmt: ({ attributes }) =>
+      requireFew(patterns.set(Number(attributes.numFmtId), attributes.formatCode).size),
     xf({ attributes, parent }) {
       const id = Number(attributes.numFmtId);
       if (parent === 'cellXfs') styles.push(styleFor(id, patterns.get(id) ?? '', epochShift));
+      requireFew(styles.length);
     },
   });
   return styles;
@@ -87,6 +96,7 @@ export async function readWorkbook(readXml: ReadXml): Promise<Workbook> {
     Relationship({ attributes: { Id, Type = '', Target = '' } }) {
       const path = posix.resolve('/xl', Target);
       paths.set(Id, path).set(posix.basename(Type), path);
+      requireFew(paths.size);
     },
   });
 
@@ -99,6 +109,7 @@ export async function readWorkbook(readXml: ReadXml): Promise<Workbook> {
     sheet({ attributes: { name = '', state = 'visible', ...others } }) {
       const [, id] = Object.entries(others).find(([key]) => key.endsWith(':id')) ?? [];
       if (state === 'visible') sheets.push({ name, path: paths.get(id) ?? '' });
+      requireFew(sheets.length);
     },
   });
   if (sheets.length === 0) throw new RefusalError('unreadable-file');
