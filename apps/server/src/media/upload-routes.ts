@@ -26,8 +26,12 @@ function pieceIn({ headers, raw }: FastifyRequest, { sizeBytes }: Evidence): Pie
   return { start, end, bytes: raw.iterator({ destroyOnReturn: false }) };
 }
 
+function codeOf(error: unknown): unknown {
+  return error instanceof Error && 'code' in error ? error.code : undefined;
+}
+
 function explained(error: unknown): unknown {
-  const code = error instanceof Error && 'code' in error ? error.code : undefined;
+  const code = codeOf(error);
   if (code === 'ENOSPC' || code === 'EDQUOT') return new RefusalError('media-disk-full');
   return code === 'ECONNRESET' ? new RefusalError('upload-stalled') : error;
 }
@@ -37,6 +41,7 @@ export function uploadRoutes(app: FastifyInstance, services: Services): void {
     uploader: Person,
     ref: RecordRef,
     work: (upload: Evidence) => Promise<UploadProgress>,
+    triesLeft = 2,
   ): Promise<UploadProgress> {
     const upload = await findUpload(services.db, uploader, ref);
     const finished = { offset: upload.sizeBytes, done: true };
@@ -47,6 +52,10 @@ export function uploadRoutes(app: FastifyInstance, services: Services): void {
       // Another request may have finished or deleted the upload, and cleared its folder.
       const { uploadState } = await findUpload(services.db, uploader, ref);
       if (uploadState === 'done') return finished;
+      // Or it has just verified the bytes, and is about to finish.
+      if (codeOf(error) === 'ENOENT' && triesLeft > 0) {
+        return advance(uploader, ref, (again) => resumeUpload(services, again), triesLeft - 1);
+      }
       throw explained(error);
     }
   }
