@@ -17,12 +17,14 @@ export function statusAfter(error: unknown): CameraStatus {
 
 export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode {
   const preview = useRef<HTMLVideoElement>(null);
+  const lastClosed = useRef(Promise.resolve());
 
   useEffect(() => {
     const video = preview.current;
     if (!video) return;
     let isCurrent = true;
-    const opening = openCamera(mode);
+    // A camera that is still open for photos would record its video at their size.
+    const opening = lastClosed.current.then(() => openCamera(mode));
     onStatus('starting');
     opening.then(
       (stream) => {
@@ -33,7 +35,7 @@ export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode 
     return () => {
       isCurrent = false;
       video.srcObject = null;
-      opening.then(stopTracks, noop);
+      lastClosed.current = opening.then(stopTracks, noop);
     };
   }, [mode, onStatus]);
 
