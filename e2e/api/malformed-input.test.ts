@@ -1,10 +1,9 @@
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { commands } from '@fsc/domain/commands/registry';
-import { createServer } from '@fsc/server/server';
 import { difference, mapValues } from 'es-toolkit';
 import fc from 'fast-check';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 import { anyValue, oddInputFor } from '../support/odd-input';
+import { serverWithRoutes } from '../support/routes';
 import { test } from './fixtures';
 
 const seed = 20_931;
@@ -19,17 +18,6 @@ const schemas = Object.values(domain)
   .flatMap((module) => Object.values(module))
   .filter((value) => value?.type === 'object' && value.describe)
   .map((schema) => ({ names: namesIn(schema), input: oddInputFor(schema) }));
-
-/** A server together with every route that was registered on it. */
-async function serverWithRoutes(services) {
-  const routes = [];
-  const listen = ({ fastify }) => fastify.addHook('onRoute', (route) => void routes.push(route));
-  subscribe('fastify.initialization', listen);
-  const app = await createServer(services);
-  unsubscribe('fastify.initialization', listen);
-  onTestFinished(() => app.close());
-  return { app, routes: routes.filter(({ method }) => method !== 'HEAD') };
-}
 
 /** Input made of the fields that a route takes, which it gives away by not refusing their names. */
 async function inputForRoute(call) {
