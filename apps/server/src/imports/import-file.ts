@@ -3,7 +3,6 @@ import type { ImportKind } from '@fsc/domain/transfers/kinds';
 import { importLimits } from '@fsc/domain/transfers/limits';
 import type { ImportOptions } from '@fsc/domain/transfers/options';
 import { counted, type ImportReport, type Progress } from '@fsc/domain/transfers/report';
-import { Mutex } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../database/database';
 import { inJournal, type Journal } from '../journal/journal';
@@ -17,6 +16,7 @@ import { unitImporter } from './kinds/units';
 import { userImporter } from './kinds/users';
 import { planImport } from './plan';
 import { readTable, type Table } from './table';
+import { inTurn } from './turn';
 
 export interface ImportRequest {
   kind: ImportKind;
@@ -33,9 +33,6 @@ const importers: Record<ImportKind, OpenImporter> = {
   users: userImporter,
   units: unitImporter,
 };
-
-/** A process holds one file's rows in memory at a time. */
-const turn = new Mutex();
 
 function beginImport(tx: Queryable): Promise<unknown> {
   return Promise.all([
@@ -79,13 +76,9 @@ async function checkAndSave(
 }
 
 /** The one import, behind the admin screen, the command line and the API. It saves all or nothing. */
-export async function importFile(
-  services: Services,
-  request: ImportRequest,
-): Promise<ImportReport> {
+export function importFile(services: Services, request: ImportRequest): Promise<ImportReport> {
   const { kind, file, options, onProgress } = request;
-  await turn.acquire();
-  try {
+  return inTurn(async () => {
     const table = await readTable(file, columnsOf[kind], options, (done) =>
       onProgress?.({ stage: 'reading', done, total: null }),
     );
@@ -93,8 +86,6 @@ export async function importFile(
     if (table.rows.length > mostRows) throw tooLarge(counted(mostRows, 'row'));
     if (table.questions.length > 0) return emptyReport(table);
 
-    return await inJournal(services, (journal) => checkAndSave(services, journal, request, table));
-  } finally {
-    turn.release();
-  }
+    return inJournal(services, (journal) => checkAndSave(services, journal, request, table));
+  });
 }
