@@ -74,14 +74,24 @@ export const type = {
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
 } as const;
 
-function watchAppearance(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
+/**
+ * One listener for the whole app. In a browser, a component that asks for the scheme while it is
+ * changing, as `useColorScheme` does, can keep the others from hearing of the change.
+ */
+let isDark = Appearance.getColorScheme() === 'dark';
+const watchers = new Set<() => void>();
+Appearance.addChangeListener(({ colorScheme }) => {
+  isDark = colorScheme === 'dark';
+  for (const notify of watchers) notify();
+});
+
+function watchScheme(notify: () => void): () => void {
+  watchers.add(notify);
+  return () => watchers.delete(notify);
 }
 
-/** In a browser, `useColorScheme` misses a change in any component that its parent redraws first. */
 export function useIsDark(): boolean {
-  return useSyncExternalStore(watchAppearance, () => Appearance.getColorScheme() === 'dark');
+  return useSyncExternalStore(watchScheme, () => isDark);
 }
 
 export function useColours(): Colours {
