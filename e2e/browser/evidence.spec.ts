@@ -67,7 +67,7 @@ test('with the camera denied, the gallery still works and each file is judged by
   ).toBeVisible();
   await choose(page, 'Repair');
   await pickFromGallery(page, await makePhoto());
-  const upright = button(page, /^Repair photo.*from gallery/).locator('img');
+  const upright = button(page, /^Repair photo.*From gallery/).locator('img');
   await expect(upright).toHaveJSProperty('naturalWidth', 300);
 
   await tap(page, /^Defect photo/);

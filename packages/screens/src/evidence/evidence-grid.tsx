@@ -1,4 +1,4 @@
-import { evidenceTagLabels, evidenceTitle, type Evidence } from '@fsc/domain/evidence/evidence';
+import { evidenceTitle, type Evidence } from '@fsc/domain/evidence/evidence';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactNode } from 'react';
@@ -38,23 +38,22 @@ function Tile({ item, isSelected, onPress }: TileProps): ReactNode {
       <Tap
         role={isChoice ? 'checkbox' : 'button'}
         aria-checked={isSelected}
-        aria-label={`${evidenceTitle(item)}, ${when}${isPicked ? ', from gallery' : ''}`}
         onPress={onPress}
         style={styles.face}
       >
+        <Inline gap="xs" style={styles.caption}>
+          <Column gap="none" grow>
+            <Text kind="label">{evidenceTitle(item)}</Text>
+            <Detail>{when}</Detail>
+          </Column>
+          {isChoice && <Icon glyph={isSelected ? SquareCheck : Square} colour="accent" />}
+        </Inline>
         <Thumbnail item={item} />
         {isPicked && (
           <View style={styles.corner}>
             <Badge label="From gallery" solid />
           </View>
         )}
-        <Inline gap="xs" style={styles.caption}>
-          <Column gap="none" grow>
-            <Text kind="label">{evidenceTagLabels[item.tag]}</Text>
-            <Detail>{when}</Detail>
-          </Column>
-          {isChoice && <Icon glyph={isSelected ? SquareCheck : Square} colour="accent" />}
-        </Inline>
       </Tap>
       <View style={styles.state}>
         <UploadState item={item} />
@@ -100,7 +99,8 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { padding: space.xs },
   tile: { flexGrow: 1, overflow: 'hidden', borderWidth: 1, borderRadius: radius.group },
-  face: { outlineOffset: -3 },
+  // The caption is read out first, and drawn under the picture.
+  face: { flexDirection: 'column-reverse', outlineOffset: -3 },
   corner: { position: 'absolute', top: space.s, left: space.s },
   caption: { paddingHorizontal: space.s, paddingTop: space.s },
   state: { padding: space.s },
