@@ -119,7 +119,7 @@ test('a supervisor assigns, reviews and closes by keyboard alone', async ({ open
   await expect(review).toContainText(/by device time: recorded .*; received /);
   await expect(review.getByRole('button', { name: /photo/i })).toHaveCount(2);
   await expect(review.getByRole('img', { name: 'Signature of Priya Nair' })).toBeVisible();
-  await press(button(desk, 'Close complaint'));
+  await press(button(desk, 'Accept and close'));
   await expect(status(desk)).toContainText('Closed');
   await expect(button(desk, '0 To review')).toBeVisible();
 

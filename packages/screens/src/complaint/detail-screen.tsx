@@ -19,6 +19,7 @@ export function DetailScreen(): ReactNode {
   const nextStep = nextStepFor(useUser(), complaint);
   const { tab } = useLocalSearchParams<{ tab?: string }>();
   const { key, Content } = complaintTabs.find((each) => each.key === tab) ?? complaintTabs[0];
+  const isAtStep = nextStep === 'decideParts' && key === 'parts';
 
   return (
     <Screen
@@ -26,7 +27,7 @@ export function DetailScreen(): ReactNode {
       subtitle={siteOf(complaint).customer.name}
       back="phone"
       actions={<TransitionButtons />}
-      footer={nextStep && <NextStepButton step={nextStep} />}
+      footer={nextStep && !isAtStep && <NextStepButton step={nextStep} />}
       scrollKey={key}
       header={
         <>

@@ -10,7 +10,6 @@ import { Badge } from '../kit/badge';
 import { Cell, Group } from '../kit/group';
 import { Column, Inline } from '../kit/layout';
 import { Detail, Text } from '../kit/text';
-import { TransitionButtons } from '../status/transition-buttons';
 import { useTimes } from '../time/use-times';
 import { Verdicts } from './verdicts';
 
@@ -72,13 +71,6 @@ export function ReviewPanel(): ReactNode {
           ) : (
             <Detail>No photos or videos were taken.</Detail>
           )}
-        </Cell>
-        <Cell>
-          <Inline wrap>
-            <TransitionButtons
-              labels={{ Close: 'Close complaint', Reopen: 'Reopen with a note' }}
-            />
-          </Inline>
         </Cell>
       </Group>
     </Column>

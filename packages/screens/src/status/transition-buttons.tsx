@@ -8,12 +8,7 @@ import { useUser } from '../session/state';
 import { CloseButton } from './close-button';
 import { useChangeStatus } from './use-change-status';
 
-interface Props {
-  /** Other names, for a second set of the buttons on the same screen. */
-  labels?: Partial<Record<Transition['name'], string>>;
-}
-
-export function TransitionButtons({ labels }: Props): ReactNode {
+export function TransitionButtons(): ReactNode {
   const complaint = useComplaint();
   const transitions = transitionsFor(useUser(), complaint);
   const changeStatus = useChangeStatus();
@@ -25,8 +20,7 @@ export function TransitionButtons({ labels }: Props): ReactNode {
 
   return transitions.map((transition) => {
     const { name } = transition;
-    const label = labels?.[name] ?? name;
-    if (name === 'Close') return <CloseButton key={name} label={label} />;
-    return <Button key={name} label={label} onPress={() => press(transition)} />;
+    if (name === 'Close') return <CloseButton key={name} label={name} />;
+    return <Button key={name} label={name} onPress={() => press(transition)} />;
   });
 }
