@@ -63,5 +63,5 @@ export function Choice<Value>({ label, options, value, onChange }: Props<Value>)
 const styles = StyleSheet.create({
   group: { alignItems: 'stretch' },
   option: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.m, paddingVertical: space.xs },
-  twoByTwo: { flexBasis: '40%' },
+  twoByTwo: { minWidth: '48%' },
 });

@@ -1,13 +1,16 @@
 import type { ComplaintFilters } from '@fsc/domain/search/filters';
 import { queueLabels, queues, type Queue } from '@fsc/domain/search/queues';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Inline } from '../kit/layout';
 import { Tap } from '../kit/tap';
 import { Text } from '../kit/text';
 import { radius, space, useColours } from '../kit/theme';
 import { queueLooks } from './looks';
 import { useQueues } from './use-queues';
+
+/** In points. With large text, a row holds fewer tiles so that no word is broken. */
+const LONGEST_WORD = 78;
 
 interface Props {
   chosen: Queue | undefined;
@@ -18,6 +21,7 @@ interface Props {
 export const QueueTiles = memo(function QueueTiles({ chosen, onChange }: Props): ReactNode {
   const { counts } = useQueues();
   const { surface, accent } = useColours();
+  const minWidth = LONGEST_WORD * useWindowDimensions().fontScale;
   return (
     <Inline wrap role="group" aria-label="Queues" style={styles.tiles}>
       {queues.map((queue) => {
@@ -31,7 +35,7 @@ export const QueueTiles = memo(function QueueTiles({ chosen, onChange }: Props):
             onPress={() => onChange(isChosen ? {} : { queue })}
             style={[
               styles.tile,
-              { backgroundColor: surface, borderColor: isChosen ? accent : surface },
+              { minWidth, backgroundColor: surface, borderColor: isChosen ? accent : surface },
             ]}
           >
             <Text kind="heading" colour={count > 0 ? queueLooks[queue].tone : 'neutral'} centred>
