@@ -63,13 +63,12 @@ test('an organisation goes live from an empty database', async ({ shell, server,
     const settings = { DATABASE_URL: shell.settings.DATABASE_URL };
     const { stdout } = await runScript({ ...shell, settings }, 'admin', 'create-admin', 'Meera');
     await signInFirstTime(desk, 'meera', /Temporary password: (.+)/.exec(stdout)[1]);
-    await tap(desk, 'Admin');
-    await tap(desk, /^Regions/);
+    await tap(desk, 'Open Admin');
+    await tap(desk, /^Add your regions/);
     await tap(desk, 'New region');
     await field(desk, 'Name').fill('Satara');
     await tap(desk, /^Save/);
     await expect(button(desk, 'Satara')).toBeVisible();
-    await tap(desk, 'Back');
   });
   const admin = await signInOverHttp(server.url, 'meera', OWN_PASSWORD);
 

@@ -1,4 +1,5 @@
-import { counted, type ImportError, type ImportReport } from '@fsc/domain/transfers/report';
+import type { ImportError, ImportReport } from '@fsc/domain/transfers/report';
+import { counted } from '@fsc/domain/words';
 import { compact } from 'es-toolkit';
 
 export function describeError({ row, column, value, message }: ImportError): string {

@@ -1,4 +1,5 @@
 import type { Refusal } from '../refusals';
+import { counted } from '../words';
 
 /** A new user's temporary password. Only its hash is stored, so it can be shown just once. */
 export interface FirstPassword {
@@ -58,10 +59,6 @@ export interface Progress {
 }
 
 export type ProgressLine = { progress: Progress } | { report: ImportReport } | { refusal: Refusal };
-
-export function counted(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 export function describeProgress({ stage, done, total }: Progress): string {
   if (total === null) return `Read ${counted(done, 'row')}`;

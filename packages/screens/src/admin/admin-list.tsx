@@ -1,3 +1,4 @@
+import { importKinds } from '@fsc/domain/transfers/kinds';
 import { FlashList } from '@shopify/flash-list';
 import { sortBy } from 'es-toolkit';
 import { router } from 'expo-router';
@@ -9,24 +10,13 @@ import { Badge } from '../kit/badge';
 import { Button } from '../kit/button';
 import type { Option } from '../kit/choice';
 import { Row } from '../kit/group';
-import type { Glyph } from '../kit/icon';
 import { SearchBox } from '../kit/input';
 import { EmptyState } from '../kit/states';
-import { radius, space, useColours } from '../kit/theme';
+import { radius, space, useColours, useIsDesk } from '../kit/theme';
 import { useMatches } from '../kit/use-matches';
 import { Screen } from '../shell/screen';
 import { ConnectionNotice } from './connection-notice';
-
-/** One kind of thing that admins keep. */
-export interface Section {
-  /** Its list is at `/admin/{path}`, and each row's editor at `/admin/{path}/{id}`. */
-  path: string;
-  title: string;
-  icon: Glyph;
-  purpose: string;
-  /** Names the button that adds a row. Left out where the rows are fixed. */
-  addLabel?: string;
-}
+import type { Section } from './section';
 
 export interface ListedRow extends Option<string> {
   /** Why the row is out of use, such as "Archived". */
@@ -73,6 +63,22 @@ function Rows({ path, rows }: { path: string; rows: readonly ListedRow[] }): Rea
   );
 }
 
+function NoRows({ section: { path, title, icon } }: { section: Section }): ReactNode {
+  const canImport = importKinds.some((kind) => kind === path);
+  return (
+    <EmptyState icon={icon} title={`No ${title.toLowerCase()} yet`}>
+      <Button label="Add the first one" onPress={() => router.push(`/admin/${path}/new`)} />
+      {canImport && (
+        <Button
+          label="Import a spreadsheet"
+          look="plain"
+          onPress={() => router.push(`/admin/import/${path}`)}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
 interface Props {
   section: Section;
   rows: ListedRow[];
@@ -82,7 +88,8 @@ interface Props {
 
 /** A searchable list that draws only the rows in sight, so it stays quick with many thousands. */
 export function AdminList({ section, rows, whileEmpty }: Props): ReactNode {
-  const { path, title, icon, purpose, addLabel } = section;
+  const { path, title, purpose, addLabel } = section;
+  const isDesk = useIsDesk();
   const [query, setQuery] = useState('');
   const sorted = useMemo(() => inListOrder(rows), [rows]);
   const matches = useMatches(sorted, useDeferredValue(query));
@@ -92,21 +99,29 @@ export function AdminList({ section, rows, whileEmpty }: Props): ReactNode {
     if (rows.length > 0) {
       return <EmptyState icon={SearchX} title="Nothing matches" text="Try fewer letters." />;
     }
-    const text = 'Add the first one with the button below.';
-    return (
-      whileEmpty ?? <EmptyState icon={icon} title={`No ${title.toLowerCase()} yet`} text={text} />
-    );
+    return whileEmpty ?? <NoRows section={section} />;
   }
+
+  const addButton = addLabel && (
+    <Button
+      label={addLabel}
+      icon={Plus}
+      look={isDesk ? 'filled' : 'main'}
+      onPress={() => router.push(`/admin/${path}/new`)}
+    />
+  );
 
   return (
     <Screen
       title={title}
       subtitle={purpose}
+      back="phone"
       scroll="none"
+      actions={isDesk && addButton}
       header={
         <>
           <ConnectionNotice />
-          {addLabel ? (
+          {addLabel && rows.length > 0 ? (
             <SearchBox
               label={`Search ${title.toLowerCase()}`}
               value={query}
@@ -115,16 +130,7 @@ export function AdminList({ section, rows, whileEmpty }: Props): ReactNode {
           ) : null}
         </>
       }
-      footer={
-        addLabel && (
-          <Button
-            label={addLabel}
-            icon={Plus}
-            look="main"
-            onPress={() => router.push(`/admin/${path}/new`)}
-          />
-        )
-      }
+      footer={!isDesk && addButton}
     >
       {content()}
     </Screen>

@@ -1,13 +1,27 @@
 import type { ReactNode } from 'react';
+import { useIsDesk } from '../kit/theme';
+import { useOrganisation } from '../session/state';
 import { Screen } from '../shell/screen';
 import { AdminMenu } from './admin-menu';
 import { ConnectionNotice } from './connection-notice';
+import { SetupSteps, useNeedsSetup } from './setup';
 
+/** On a desk the layout already shows the menu, so this is the pane beside it. */
 export function AdminScreen(): ReactNode {
+  const { name } = useOrganisation();
+  const needsSetup = useNeedsSetup();
+  if (useIsDesk()) {
+    return (
+      <Screen title={name} back="never">
+        <ConnectionNotice />
+        <SetupSteps />
+      </Screen>
+    );
+  }
   return (
-    <Screen title="Admin" back="phone">
+    <AdminMenu>
       <ConnectionNotice />
-      <AdminMenu />
-    </Screen>
+      {needsSetup && <SetupSteps />}
+    </AdminMenu>
   );
 }

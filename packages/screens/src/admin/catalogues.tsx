@@ -12,7 +12,8 @@ import type { ReactNode } from 'react';
 import { TextField } from '../forms/fields';
 import { NumberField } from '../forms/number-field';
 import type { Values } from '../forms/use-form';
-import type { ListedRow, Section } from './admin-list';
+import type { ListedRow } from './admin-list';
+import type { Section } from './section';
 
 /** All that sets one catalogue apart. The list and the editor are the same for each. */
 export interface CatalogueSection<Name extends CatalogueName = CatalogueName> extends Section {

@@ -5,10 +5,10 @@ import { FormScreen } from '../forms/form-screen';
 import { useForm } from '../forms/use-form';
 import { useNewId } from '../forms/use-new-id';
 import { useSession } from '../session/context';
-import { useAccounts } from './accounts';
 import { ConnectionNotice } from './connection-notice';
 import { RoleFields } from './role-fields';
 import { TemporaryPasswordSheet, useTemporaryPassword } from './temporary-password';
+import { useAccounts } from './use-accounts';
 
 export function NewUserScreen(): ReactNode {
   const { send } = useSession();

@@ -1,18 +1,19 @@
 import type { Account } from '@fsc/domain/accounts/account';
-import { pickBy } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import { ChoiceField, Fields, TextField } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
+import { editsOf } from '../forms/use-drafted-form';
 import { useForm, type Values } from '../forms/use-form';
 import { useSession } from '../session/context';
+import { NotReadYet } from '../session/not-read-yet';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { Screen } from '../shell/screen';
 import { AccountActions } from './account-actions';
-import { AccountsNotLoaded, useAccounts } from './accounts';
 import { ConnectionNotice } from './connection-notice';
 import { RoleFields } from './role-fields';
+import { useAccounts } from './use-accounts';
 
 const states = [
   { value: true, label: 'Active' },
@@ -26,8 +27,7 @@ function Editor({ account, reread }: { account: Account; reread: () => void }): 
   const form = useForm({
     defaults: opening,
     // Only what changed is sent, so a rename does not undo another admin's deactivation.
-    send: (values) =>
-      send('editUser', { ...pickBy(values, (value, field) => value !== opening[field]), id }),
+    send: (values) => send('editUser', { ...editsOf(values, opening), id }),
     onSaved() {
       reread();
       toast.success('Saved');
@@ -61,7 +61,7 @@ export function UserScreen(): ReactNode {
   if (read.data) return <NotFoundScreen />;
   return (
     <Screen title="User">
-      <AccountsNotLoaded read={read} />
+      <NotReadYet read={read} />
     </Screen>
   );
 }

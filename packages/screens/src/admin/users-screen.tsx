@@ -2,10 +2,12 @@ import { roleLabels } from '@fsc/domain/accounts/user';
 import { compact } from 'es-toolkit';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ReactNode } from 'react';
+import { NotReadYet } from '../session/not-read-yet';
 import { useCatalogue } from '../session/state';
-import { AccountsNotLoaded, useAccounts } from './accounts';
-import { AdminList, type Section } from './admin-list';
+import { AdminList } from './admin-list';
 import { NO_ROLE } from './role-fields';
+import type { Section } from './section';
+import { useAccounts } from './use-accounts';
 
 export const usersSection: Section = {
   path: 'users',
@@ -31,7 +33,5 @@ export function UsersScreen(): ReactNode {
       }),
     [read.data, regions],
   );
-  return (
-    <AdminList section={usersSection} rows={rows} whileEmpty={<AccountsNotLoaded read={read} />} />
-  );
+  return <AdminList section={usersSection} rows={rows} whileEmpty={<NotReadYet read={read} />} />;
 }

@@ -4,6 +4,7 @@ import type { ComplaintCard } from '@fsc/domain/complaints/document';
 import { validate } from '@fsc/domain/input/validate';
 import type { Refusal } from '@fsc/domain/refusals';
 import { isUnresolved } from '@fsc/domain/search/queues';
+import { counted } from '@fsc/domain/words';
 import { useStore } from 'jotai';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
@@ -20,7 +21,7 @@ import { useSession } from '../session/context';
 import { AssigneeField } from './assignee-field';
 
 function jobs(count: number): string {
-  return count === 1 ? '1 job' : `${count} jobs`;
+  return counted(count, 'job');
 }
 
 interface SheetProps {

@@ -3,6 +3,7 @@ import { roleLabels } from '@fsc/domain/accounts/user';
 import type { Workload } from '@fsc/domain/complaints/workload';
 import { isUnresolved } from '@fsc/domain/search/queues';
 import type { Instant } from '@fsc/domain/time/calendar';
+import { counted } from '@fsc/domain/words';
 import { compact, countBy, orderBy } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
 import type { Option } from '../kit/choice';
@@ -41,7 +42,7 @@ export function useAssignees(regionId: string): Option<string>[] {
     const jobs = workload?.openJobs ?? onDevice[id] ?? 0;
     const facts = [
       role === 'supervisor' && roleLabels.supervisor,
-      jobs === 1 ? '1 open job' : `${jobs} open jobs`,
+      counted(jobs, 'open job'),
       workload && contactInWords(workload, now),
     ];
     return { value: id, label: name, detail: compact(facts).join(' · ') };

@@ -1,7 +1,7 @@
 import type { ClaimStatus } from '@fsc/domain/claims/claim';
 import type { ClaimCard, ClaimFilters, ClaimPage } from '@fsc/domain/claims/queue';
 import { compact, sortBy, uniqBy } from 'es-toolkit';
-import { router } from 'expo-router';
+import { usePathname } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../kit/button';
@@ -9,6 +9,7 @@ import { Group, Row } from '../kit/group';
 import { EmptyState } from '../kit/states';
 import { NotReadYet } from '../session/not-read-yet';
 import { useServerRead } from '../session/use-server-read';
+import { openFromList } from '../shell/split-layout';
 import { useTimes } from '../time/use-times';
 
 const whenEmpty: Record<ClaimStatus, string> = {
@@ -29,7 +30,8 @@ function ClaimRow({ claim }: { claim: ClaimCard }): ReactNode {
     <Row
       title={claim.modelName}
       detail={compact(lines).join('\n')}
-      onPress={() => router.push(`/claims/${claim.id}`)}
+      isCurrent={usePathname() === `/claims/${claim.id}`}
+      onPress={() => openFromList('/claims', claim.id)}
     />
   );
 }

@@ -2,13 +2,14 @@ import { claimStatusLabels } from '@fsc/domain/claims/claim';
 import { claimGapLabels, claimGaps } from '@fsc/domain/claims/gaps';
 import { packNameOf, type ClaimCard } from '@fsc/domain/claims/queue';
 import type { ComplaintDocument } from '@fsc/domain/complaints/document';
-import { pickBy } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
+import { toast } from 'sonner-native';
 import { ChoiceField, Fields, TextField } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
 import { report } from '../forms/report';
+import { editsOf } from '../forms/use-drafted-form';
 import { useForm, type Values } from '../forms/use-form';
 import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
@@ -18,7 +19,6 @@ import { useSession } from '../session/context';
 import { NotReadYet } from '../session/not-read-yet';
 import { useServerRead } from '../session/use-server-read';
 import { Screen } from '../shell/screen';
-import { useGoBack } from '../shell/use-go-back';
 import { useTimes } from '../time/use-times';
 import { useDownload } from '../transfers/use-download';
 
@@ -67,12 +67,12 @@ function ClaimForm({ claim }: { claim: ClaimCard }): ReactNode {
   });
   const form = useForm({
     defaults,
-    send(values) {
-      // Only what was changed here, so that a colleague's edit of another field stands.
-      const edits = pickBy(values, (value, field) => value !== defaults[field]);
-      return send('updateClaim', { ...edits, id, complaintId });
+    // Only what was changed here, so that a colleague's edit of another field stands.
+    send: (values) => send('updateClaim', { ...editsOf(values, defaults), id, complaintId }),
+    onSaved() {
+      toast.success('Claim saved');
+      router.dismissTo('/claims');
     },
-    onSaved: useGoBack(),
   });
 
   return (
@@ -80,6 +80,7 @@ function ClaimForm({ claim }: { claim: ClaimCard }): ReactNode {
       form={form}
       title={TITLE}
       subtitle={`${claim.ticketNo} · ${claim.customerName}`}
+      back="phone"
       saveLabel="Save claim"
     >
       <SwapSection claim={claim} />
@@ -98,7 +99,7 @@ export function ClaimScreen(): ReactNode {
   const read = useServerRead<ClaimCard>(`/api/claims/${encodeURIComponent(claimId)}`);
   if (read.data) return <ClaimForm key={claimId} claim={read.data} />;
   return (
-    <Screen title={TITLE}>
+    <Screen title={TITLE} back="phone">
       <NotReadYet read={read} />
     </Screen>
   );

@@ -1,10 +1,11 @@
 import type { ModelFailures } from '@fsc/domain/dashboard/dashboard';
+import { counted } from '@fsc/domain/words';
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Group, Row } from '../kit/group';
 import type { Tone } from '../kit/theme';
 import { BarRow } from './bar-row';
-import { counted, formatNumber, openedIn, showComplaints, type ChartProps } from './figures';
+import { formatNumber, openedIn, showComplaints, type ChartProps } from './figures';
 
 const tonesOfYoungest: Tone[] = ['accent', 'accent', 'warning'];
 

@@ -23,8 +23,3 @@ export function showComplaints({ regionId }: Dashboard, filters: ComplaintFilter
 export function formatNumber(value: number): string {
   return value.toLocaleString('en-US', { maximumFractionDigits: 1 });
 }
-
-/** "1 unit", "1,200 units". */
-export function counted(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
-}

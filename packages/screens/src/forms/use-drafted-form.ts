@@ -14,7 +14,7 @@ interface Options extends Omit<FormOptions, 'send'> {
   send: (values: Values, edits: Values) => Promise<Refusal | undefined>;
 }
 
-function editsOf(values: Values, opening: Values): Values {
+export function editsOf(values: Values, opening: Values): Values {
   return pickBy(values, (value, name) => !isEqual(value, opening[name]));
 }
 

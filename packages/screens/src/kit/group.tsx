@@ -57,10 +57,14 @@ interface RowProps {
   /** `accent` or `danger` makes the row an action, which has no chevron. */
   colour?: Colour;
   trailing?: ReactNode;
+  /** Marks the row whose screen is open beside the list. */
+  isCurrent?: boolean;
   onPress?: () => void;
 }
 
-export function Row({ title, detail, icon, colour, trailing, onPress }: RowProps): ReactNode {
+export function Row(props: RowProps): ReactNode {
+  const { title, detail, icon, colour, trailing, isCurrent, onPress } = props;
+  const backgroundColor = useColours().accentTint;
   const style = useCellStyle();
   const content = (
     <Inline gap="m">
@@ -75,7 +79,11 @@ export function Row({ title, detail, icon, colour, trailing, onPress }: RowProps
   );
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Tap onPress={onPress} style={style}>
+    <Tap
+      aria-current={isCurrent}
+      onPress={onPress}
+      style={[style, isCurrent && { backgroundColor }]}
+    >
       {content}
     </Tap>
   );

@@ -3,6 +3,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, type ReactNode } from 'react';
+import { SetUpFirst, useNeedsSetup } from '../admin/setup';
 import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
 import { Column } from '../kit/layout';
@@ -23,9 +24,11 @@ interface Props {
 export function ListEnd({ list, isFiltered, onClear, onNew }: Props): ReactNode {
   const hasCache = useDeferredValue(useAtomValue(useSession().hasCache));
   const isOnline = useIsOnline();
+  const needsSetup = useNeedsSetup();
 
   if (isOnline && !hasCache) return <Loading label="Fetching your complaints" />;
   if (list.cards.length === 0 && !isFiltered) {
+    if (needsSetup) return <SetUpFirst />;
     return (
       <EmptyState
         icon={ClipboardList}

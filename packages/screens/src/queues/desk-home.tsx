@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { SetupSteps, useNeedsSetup } from '../admin/setup';
 import { useAssignees } from '../assign/use-assignees';
 import { Badge } from '../kit/badge';
 import { Group, Row } from '../kit/group';
@@ -73,6 +74,7 @@ export function DeskHome(): ReactNode {
   const { today } = useTimes();
   return (
     <Screen title={region?.name ?? 'All regions'} subtitle={formatDay(today)} back="never">
+      {useNeedsSetup() && <SetupSteps />}
       <Waiting />
       <Group title="In the field">
         <Row

@@ -1,8 +1,8 @@
-import { isAdmin, mayManage } from '@fsc/domain/access/permissions';
+import { isAdmin } from '@fsc/domain/access/permissions';
 import { router, useLocalSearchParams } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
+import { SetUpFirst, useNeedsSetup } from '../admin/setup';
 import { useRegionOptions } from '../catalogues/options';
 import { Banner } from '../kit/banner';
 import { Picker } from '../kit/picker';
@@ -34,21 +34,11 @@ function RegionJobs({ regionId }: { regionId: string }): ReactNode {
 
 export function MapScreen(): ReactNode {
   const user = useUser();
+  const needsSetup = useNeedsSetup();
   const regions = useRegionOptions();
   const params = useLocalSearchParams<{ regionId?: string }>();
   const wanted = isAdmin(user) ? params.regionId : user.regionId;
   const region = regions.find(({ value }) => value === wanted) ?? regions[0];
-
-  function content(): ReactNode {
-    if (!region)
-      return <EmptyState icon={MapIcon} title="No regions yet" text="An admin adds them." />;
-    if (mayManage(user, { regionId: region.value })) {
-      return <RegionJobs key={region.value} regionId={region.value} />;
-    }
-    return (
-      <EmptyState icon={Lock} title="Not permitted" text="The map is for supervisors and admins." />
-    );
-  }
 
   return (
     <Screen
@@ -58,7 +48,8 @@ export function MapScreen(): ReactNode {
       scroll="none"
       wide
       actions={
-        isAdmin(user) && (
+        isAdmin(user) &&
+        region && (
           <Picker
             label="Region"
             options={regions}
@@ -68,7 +59,8 @@ export function MapScreen(): ReactNode {
         )
       }
     >
-      {content()}
+      {region && <RegionJobs key={region.value} regionId={region.value} />}
+      {!region && (needsSetup ? <SetUpFirst /> : <Loading />)}
     </Screen>
   );
 }

@@ -1,1 +1,4 @@
-export { MapScreen as default } from '../region-map/map-screen';
+import { MapScreen } from '../region-map/map-screen';
+import { forOverseers } from '../shell/for-overseers';
+
+export default forOverseers('Map', MapScreen);

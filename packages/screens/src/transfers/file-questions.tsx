@@ -1,5 +1,5 @@
 import type { DateOrder } from '@fsc/domain/transfers/options';
-import { counted } from '@fsc/domain/transfers/report';
+import { counted } from '@fsc/domain/words';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { Choice, type Option } from '../kit/choice';

@@ -1,6 +1,7 @@
 import { labelOfColumn } from '@fsc/domain/transfers/columns';
 import type { ImportKind } from '@fsc/domain/transfers/kinds';
-import { counted, type ImportReport, type RowOutcome } from '@fsc/domain/transfers/report';
+import type { ImportReport, RowOutcome } from '@fsc/domain/transfers/report';
+import { counted } from '@fsc/domain/words';
 import { compact, partition } from 'es-toolkit';
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';

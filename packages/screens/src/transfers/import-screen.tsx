@@ -1,5 +1,6 @@
 import { importKinds, kindLabels, type ImportKind } from '@fsc/domain/transfers/kinds';
-import { counted, describeProgress, type Progress } from '@fsc/domain/transfers/report';
+import { describeProgress, type Progress } from '@fsc/domain/transfers/report';
+import { counted } from '@fsc/domain/words';
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { ConnectionNotice } from '../admin/connection-notice';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
-import type { Section } from '../admin/admin-list';
+import type { Section } from '../admin/section';
 import { ConnectionNotice } from '../admin/connection-notice';
 import { Group, Row } from '../kit/group';
 import { Screen } from '../shell/screen';
@@ -25,7 +25,7 @@ const purposes: Record<ImportKind, string> = {
 
 export function TransfersScreen(): ReactNode {
   return (
-    <Screen title={transfersSection.title} subtitle={transfersSection.purpose}>
+    <Screen title={transfersSection.title} subtitle={transfersSection.purpose} back="phone">
       <ConnectionNotice />
       <Group title="Import" note="Add your regions first, then import in this order.">
         {importKinds.map((kind) => (

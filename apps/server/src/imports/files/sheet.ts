@@ -1,6 +1,6 @@
 import { RefusalError, refuse } from '@fsc/domain/refusals';
 import { importLimits } from '@fsc/domain/transfers/limits';
-import { counted } from '@fsc/domain/transfers/report';
+import { counted } from '@fsc/domain/words';
 import { sumBy } from 'es-toolkit';
 
 export interface SheetRow {

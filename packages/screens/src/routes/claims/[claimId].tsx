@@ -1,4 +1,1 @@
-import { ClaimScreen } from '../../claims/claim-screen';
-import { forOverseers } from '../../shell/for-overseers';
-
-export default forOverseers('Warranty claim', ClaimScreen);
+export { ClaimScreen as default } from '../../claims/claim-screen';

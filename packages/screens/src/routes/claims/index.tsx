@@ -1,4 +1,1 @@
-import { ClaimsScreen } from '../../claims/claims-screen';
-import { forOverseers } from '../../shell/for-overseers';
-
-export default forOverseers('Claims', ClaimsScreen);
+export { ClaimsHome as default } from '../../claims/claims-layout';
