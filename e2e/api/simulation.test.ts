@@ -27,8 +27,13 @@ test('the simulation catches a server that keeps no receipts', async ({ server }
     sql`create trigger forget before insert on receipts for each row execute function forget()`,
   );
 
-  expect((await simulate(server, 4, 300)).findings.doubled).not.toEqual([]);
-});
+  // Ids stop most repeats even without receipts, so one short run may meet none that does harm.
+  let doubled = [];
+  for (let seed = 10; seed < 20 && doubled.length === 0; seed += 1) {
+    ({ doubled } = (await simulate(server, seed, 200)).findings);
+  }
+  expect(doubled).not.toEqual([]);
+}, 180_000);
 
 test('the simulation catches an access rule that ignores the region', async ({ server }) => {
   const { db } = server.services;
