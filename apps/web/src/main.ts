@@ -13,6 +13,7 @@ import { platform } from './platform';
 import { print } from './print';
 import { Scanner } from './scanner';
 import { pickSpreadsheet } from './spreadsheets';
+import { nameWindow } from './window-title';
 
 if (isSecureContext) {
   start({
@@ -23,6 +24,7 @@ if (isSecureContext) {
     print,
     pickSpreadsheet,
     links,
+    nameWindow,
     location,
     media,
     DateInput,

@@ -58,7 +58,7 @@ test.each([
   ['is unassigned', { status: 'Open', assigneeId: null }, 'assign'],
   ["is in a technician's hands", onSite, null],
   ['waits for a part', { partRequests: [{ status: 'requested' }] }, 'decideParts'],
-  ['is Resolved', { status: 'Resolved' }, 'close'],
+  ['is Resolved', { status: 'Resolved' }, null],
   ['is Closed', { status: 'Closed' }, null],
 ])('for a supervisor or an admin, a job that %s', (_state, facts, step) => {
   expect(nextStepFor(anjali, { ...job, ...facts })).toBe(step);

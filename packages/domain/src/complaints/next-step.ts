@@ -17,7 +17,6 @@ export const nextStepLabels = {
   resolveAndCheckOut: 'Resolve and check out',
   resolve: 'Resolve complaint',
   decideParts: 'Decide on parts',
-  close: 'Accept and close',
 } as const;
 
 export type NextStep = keyof typeof nextStepLabels;
@@ -44,8 +43,8 @@ function stepOnSite(complaint: ComplaintFile, visit: Visit | undefined): NextSte
 export function nextStepFor(person: Person, complaint: ComplaintFile): NextStep | null {
   const { status, assigneeId, visits, partRequests } = complaint;
   const manages = mayManage(person, complaint);
-  if (status === 'Closed') return null;
-  if (status === 'Resolved') return manages ? 'close' : null;
+  // Closing is decided in the review, beside the evidence, and not in passing.
+  if (status === 'Resolved' || status === 'Closed') return null;
   if (!assigneeId) return manages ? 'assign' : null;
 
   const visit = visitUnderwayBy(person, visits);

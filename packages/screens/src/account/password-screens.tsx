@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { toast } from 'sonner-native';
-import { Fields } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
 import { SaveButton } from '../forms/save-button';
 import { FormContext } from '../forms/use-field';
@@ -8,7 +7,7 @@ import { useForm, type Form } from '../forms/use-form';
 import { useSession } from '../session/context';
 import { useGoBack } from '../shell/use-go-back';
 import { Door } from './door';
-import { PasswordField } from './password-field';
+import { CredentialFields, PasswordField } from './password-field';
 import { SignOutButton } from './sign-out-button';
 
 function usePasswordForm(onSaved?: () => void): Form {
@@ -25,7 +24,7 @@ function usePasswordForm(onSaved?: () => void): Form {
 
 function PasswordFields({ currentLabel }: { currentLabel: string }): ReactNode {
   return (
-    <Fields>
+    <CredentialFields>
       <PasswordField name="currentPassword" label={currentLabel} autoComplete="current-password" />
       <PasswordField
         name="newPassword"
@@ -33,7 +32,7 @@ function PasswordFields({ currentLabel }: { currentLabel: string }): ReactNode {
         hint="At least 10 characters"
         autoComplete="new-password"
       />
-    </Fields>
+    </CredentialFields>
   );
 }
 

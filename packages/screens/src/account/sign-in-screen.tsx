@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { Fields, TextField } from '../forms/fields';
+import { TextField } from '../forms/fields';
 import { SaveButton } from '../forms/save-button';
 import { FormContext } from '../forms/use-field';
 import { useForm } from '../forms/use-form';
@@ -9,7 +9,7 @@ import { Detail } from '../kit/text';
 import { useClearedAlerts } from '../notifications/use-alerts';
 import { useClient } from '../session/context';
 import { Door } from './door';
-import { PasswordField } from './password-field';
+import { CredentialFields, PasswordField } from './password-field';
 
 export function SignInScreen(): ReactNode {
   useClearedAlerts();
@@ -24,7 +24,7 @@ export function SignInScreen(): ReactNode {
     <FormContext value={form}>
       <Door title="Field Service Complaint" text="Sign in with your organisation account.">
         {signOutReason ? <Banner text={signOutReason} /> : null}
-        <Fields>
+        <CredentialFields>
           <TextField
             name="username"
             label="Username"
@@ -35,7 +35,7 @@ export function SignInScreen(): ReactNode {
             onSubmitEditing={() => form.setFocus('password')}
           />
           <PasswordField name="password" label="Password" autoComplete="current-password" />
-        </Fields>
+        </CredentialFields>
         <SaveButton label="Sign in" />
         <Detail centred>Forgot your password? An admin can reset it.</Detail>
       </Door>

@@ -7,7 +7,6 @@ import { isUnresolved } from '@fsc/domain/search/queues';
 import { counted } from '@fsc/domain/words';
 import { useStore } from 'jotai';
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { toast } from 'sonner-native';
 import { SaveButton } from '../forms/save-button';
 import { FormContext } from '../forms/use-field';
@@ -61,14 +60,15 @@ function AssignSheet({ chosen, onAssigned, onClose }: SheetProps): ReactNode {
   });
 
   return (
-    <Sheet title={`Assign ${jobs(chosen.length)}`} onClose={onClose}>
-      <FormContext value={form}>
-        <ScrollView keyboardShouldPersistTaps="handled">
-          <AssigneeField regionId={chosen[0]?.regionId ?? ''} />
-        </ScrollView>
-        <SaveButton label="Assign" />
-      </FormContext>
-    </Sheet>
+    <FormContext value={form}>
+      <Sheet
+        title={`Assign ${jobs(chosen.length)}`}
+        onClose={onClose}
+        footer={<SaveButton label="Assign" />}
+      >
+        <AssigneeField regionId={chosen[0]?.regionId ?? ''} />
+      </Sheet>
+    </FormContext>
   );
 }
 

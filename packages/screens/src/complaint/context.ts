@@ -15,10 +15,10 @@ export function useComplaint(): ComplaintDocument {
   return complaint;
 }
 
+export type Rule = (user: Person, complaint: ComplaintDocument) => boolean;
+
 /** Whether to show a control: the complaint is not Closed, and the user passes the command's rule. */
-export function useMay(
-  rule: (user: Person, complaint: ComplaintDocument) => boolean = mayWorkOn,
-): boolean {
+export function useMay(rule: Rule = mayWorkOn): boolean {
   const user = useUser();
   const complaint = useComplaint();
   return complaint.status !== 'Closed' && rule(user, complaint);

@@ -3,22 +3,19 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { report } from '../forms/report';
 import { Button } from '../kit/button';
-import { CloseButton } from '../status/close-button';
 import { useChangeStatus } from '../status/use-change-status';
 import { useCheckIn } from '../visits/use-check-in';
 import { useComplaint } from './context';
 
-/** The one large button of the detail screen, which walks a job from arrival to Close. */
+/** The one large button of the detail screen, which walks a job from assignment to Resolve. */
 export function NextStepButton({ step }: { step: NextStep }): ReactNode {
   const { id } = useComplaint();
   const checkIn = useCheckIn();
   const changeStatus = useChangeStatus();
-  const label = nextStepLabels[step];
-  if (step === 'close') return <CloseButton label={label} look="main" />;
 
   const open = (screen: string) => (): void => router.push(`/complaints/${id}/${screen}`);
   const resolve = (): Promise<boolean> => report(changeStatus('Resolved'));
-  const actions: Record<typeof step, () => unknown> = {
+  const actions: Record<NextStep, () => unknown> = {
     assign: open('assign'),
     checkInAndStart: () => checkIn({ starts: true }),
     start: () => report(changeStatus('InProgress')),
@@ -30,5 +27,5 @@ export function NextStepButton({ step }: { step: NextStep }): ReactNode {
     resolve,
     decideParts: () => router.setParams({ tab: 'parts' }),
   };
-  return <Button label={label} look="main" onPress={actions[step]} />;
+  return <Button label={nextStepLabels[step]} look="main" onPress={actions[step]} />;
 }

@@ -21,6 +21,8 @@ export interface Device {
   print: Print;
   pickSpreadsheet: PickSpreadsheet;
   links: Links;
+  /** Titles the window, on a device that has one, until the function that it returns is called. */
+  nameWindow?: (title: string) => () => void;
   location: DeviceLocation;
   media: DeviceMedia;
   DateInput: ComponentType<DateInputProps>;

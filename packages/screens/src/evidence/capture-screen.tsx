@@ -1,12 +1,11 @@
 import type { Capture } from '@fsc/client/media/files';
 import { evidenceTagLabels, evidenceTags, type Evidence } from '@fsc/domain/evidence/evidence';
 import { brokenCountLimit } from '@fsc/domain/evidence/limits';
-import { refuse } from '@fsc/domain/refusals';
 import { useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useRef, useState, type ReactNode } from 'react';
-import { captionOf, useComplaint, useMay } from '../complaint/context';
+import { captionOf, useComplaint } from '../complaint/context';
 import { useDevice } from '../device/context';
 import type { CameraControls, CameraStatus } from '../device/media';
 import { Banner } from '../kit/banner';
@@ -102,13 +101,12 @@ function OpenCamera(): ReactNode {
 /** Refuses before the camera opens, and not after a minute of filming. */
 export function CaptureScreen(): ReactNode {
   const complaint = useComplaint();
-  const forbidden = refuse(complaint.status === 'Closed' ? 'complaint-closed' : 'not-permitted');
-  const [obstacle] = useState(useMay() ? brokenCountLimit(complaint.evidence.length) : forbidden);
+  const [obstacle] = useState(brokenCountLimit(complaint.evidence.length));
 
   if (!obstacle) return <OpenCamera />;
   return (
     <Screen title={TITLE} subtitle={captionOf(complaint)}>
-      <EmptyState icon={Camera} title={obstacle.detail} text="Go back to the complaint." />
+      <EmptyState icon={Camera} title={obstacle.detail} text="Delete one to add another." />
     </Screen>
   );
 }

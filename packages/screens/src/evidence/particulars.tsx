@@ -1,20 +1,24 @@
 import { isCited, mayDelete } from '@fsc/domain/evidence/deleting';
 import { mediaTypes, type Evidence } from '@fsc/domain/evidence/evidence';
+import { positionOf } from '@fsc/domain/places/position';
 import { refuse } from '@fsc/domain/refusals';
+import { NO_GPS } from '@fsc/domain/visits/visit';
 import type { ReactNode } from 'react';
 import { useComplaint, useMay, useNameOf } from '../complaint/context';
 import { Cell, Fact, Group } from '../kit/group';
 import { Column } from '../kit/layout';
 import { Detail, Text } from '../kit/text';
+import { formatPosition } from '../places/format';
 import { useTimes } from '../time/use-times';
 import { DeleteButton } from './delete-button';
 import { DownloadButton } from './download-button';
 import { formatBytes } from './measures';
 import { UploadState } from './upload-state';
 
-function placeOf({ source, lat, lng }: Evidence): string {
-  if (source === 'gallery') return 'From gallery, no GPS';
-  return lat === null || lng === null ? 'no GPS' : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+function placeOf(item: Evidence): string {
+  if (item.source === 'gallery') return `From gallery, ${NO_GPS}`;
+  const position = positionOf(item);
+  return position ? formatPosition(position) : NO_GPS;
 }
 
 /** Who took an item, when and where, its hash, and what can be done with it. */

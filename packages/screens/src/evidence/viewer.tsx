@@ -3,9 +3,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../kit/button';
 import { Column, Inline } from '../kit/layout';
+import { Overlay } from '../kit/overlay';
 import { Page } from '../kit/page';
 import { Detail, Heading } from '../kit/text';
 import { radius, space, useColours, useIsDesk } from '../kit/theme';
@@ -53,8 +54,8 @@ export function Viewer(props: Props): ReactNode {
   const height = useWindowDimensions().height * (isDesk ? 0.86 : 0.58);
 
   return (
-    <Modal statusBarTranslucent aria-label={evidenceTitle(item)} onRequestClose={() => onShow()}>
-      <Page wide header={<ViewerBar {...props} />}>
+    <Overlay label={evidenceTitle(item)} onClose={() => onShow()}>
+      <Page wide bar={<ViewerBar {...props} />}>
         <Column key={item.id} gap="l" style={isDesk && styles.across}>
           <View style={[styles.stage, isDesk && styles.grow, { height, backgroundColor }]}>
             {item.kind === 'photo' ? <PhotoView item={item} /> : <VideoView item={item} />}
@@ -64,7 +65,7 @@ export function Viewer(props: Props): ReactNode {
           </View>
         </Column>
       </Page>
-    </Modal>
+    </Overlay>
   );
 }
 

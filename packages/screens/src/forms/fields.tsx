@@ -1,6 +1,7 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useDevice } from '../device/context';
+import { Button } from '../kit/button';
 import { Choice, type Option } from '../kit/choice';
 import { Cell, Group } from '../kit/group';
 import { Input, useFieldFrame, type InputProps } from '../kit/input';
@@ -78,13 +79,14 @@ export function PickerField({ name, label, hint, options }: OptionProps<string>)
   );
 }
 
+interface DateProps extends FieldProps {
+  mode?: 'date' | 'time';
+  /** Adds a button that empties the field, which a phone's picker cannot do. */
+  optional?: boolean;
+}
+
 /** Holds `YYYY-MM-DD`, or `HH:mm` in time mode. */
-export function DateField({
-  name,
-  label,
-  hint,
-  mode = 'date',
-}: FieldProps & { mode?: 'date' | 'time' }): ReactNode {
+export function DateField({ name, label, hint, mode = 'date', optional }: DateProps): ReactNode {
   const { value = '', error, onChange } = useField<string>(name);
   const { DateInput } = useDevice();
   const frame = useFieldFrame(Boolean(error));
@@ -97,16 +99,26 @@ export function DateField({
   const text = value && mode === 'date' ? formatDay(value) : value;
   return (
     <Labelled label={label} hint={hint} error={error}>
-      <View style={frame}>
-        <DateInput
-          mode={mode}
-          label={label}
-          value={value}
-          text={text || 'Choose'}
-          onChange={onChange}
-          style={style}
-        />
-      </View>
+      <Inline style={{ alignItems: 'flex-start' }}>
+        <Column gap="none" grow style={frame}>
+          <DateInput
+            mode={mode}
+            label={label}
+            value={value}
+            text={text || 'Choose'}
+            onChange={onChange}
+            style={style}
+          />
+        </Column>
+        {optional && value !== '' && (
+          <Button
+            label={`Clear ${label.toLowerCase()}`}
+            icon={X}
+            iconOnly
+            onPress={() => onChange('')}
+          />
+        )}
+      </Inline>
     </Labelled>
   );
 }

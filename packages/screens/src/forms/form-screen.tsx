@@ -1,4 +1,7 @@
-import type { ReactNode } from 'react';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import { Fragment, type ReactNode } from 'react';
+import { Banner } from '../kit/banner';
+import { Button } from '../kit/button';
 import { Screen, type ScreenProps } from '../shell/screen';
 import { SaveButton } from './save-button';
 import { FormContext } from './use-field';
@@ -9,10 +12,19 @@ interface Props extends ScreenProps {
   saveLabel?: string;
 }
 
-export function FormScreen({ form, saveLabel = 'Save', ...screen }: Props): ReactNode {
+export function FormScreen({ form, saveLabel = 'Save', children, ...screen }: Props): ReactNode {
+  const { discardDraft } = form;
   return (
     <FormContext value={form}>
-      <Screen {...screen} footer={<SaveButton label={saveLabel} />} />
+      <Screen {...screen} footer={<SaveButton label={saveLabel} />}>
+        {discardDraft && (
+          <Banner tone="neutral" icon={FileClock} text="Unsaved draft restored">
+            <Button label="Discard" look="plain" tone="danger" onPress={discardDraft} />
+          </Banner>
+        )}
+        {/* A field falls back on the value that it opened with, so each starts afresh. */}
+        <Fragment key={discardDraft ? 'restored' : 'fresh'}>{children}</Fragment>
+      </Screen>
     </FormContext>
   );
 }

@@ -1,12 +1,12 @@
 import type { Typed } from '@fsc/client/outbox/outbox';
 import type { CommandName } from '@fsc/domain/commands/registry';
-import { useLocalSearchParams, usePathname } from 'expo-router';
-import { useStore } from 'jotai';
+import { usePathname } from 'expo-router';
 import { useState } from 'react';
 import { useSession } from '../session/context';
 import { useGoBack } from '../shell/use-go-back';
 import { useDraftedForm } from './use-drafted-form';
 import type { Form, Values } from './use-form';
+import { useRefusedEntry } from './use-refused-entry';
 
 interface Options<Name extends CommandName> {
   defaults: Values;
@@ -29,15 +29,14 @@ const KEPT_BY_CORRECTION = new Set(['id', 'reopenCount']);
  */
 export function useCommandForm<Name extends CommandName>(name: Name, options: Options<Name>): Form {
   const session = useSession();
-  const store = useStore();
   const goBack = useGoBack();
   const pathname = usePathname();
-  const { correct } = useLocalSearchParams<{ correct?: string }>();
-  const [refused] = useState(() => store.get(session.unsent).find(({ id }) => id === correct));
+  const refused = useRefusedEntry();
   const [draft] = useState(refused?.id ?? `${name}${pathname}`);
 
   return useDraftedForm({
     draft,
+    refusal: refused?.refusal,
     defaults: {
       ...options.defaults,
       ...(refused && (options.toValues?.(refused.input) ?? refused.input)),

@@ -19,23 +19,28 @@ export function editsOf(values: Values, opening: Values): Values {
 }
 
 /** A form whose typing is kept on the device until it is saved, through Back or the app being killed. */
-export function useDraftedForm({ draft, defaults, send, onSaved }: Options): Form {
+export function useDraftedForm({ draft, defaults, send, onSaved, refusal }: Options): Form {
   const { drafts } = useSession();
   const store = useStore();
   const [opening] = useState(defaults);
+  const [restored, setRestored] = useState(() => store.get(drafts.entries).get(draft) ?? {});
 
   const keep = useMemo(
     () =>
       debounce((values: Values) => {
         const edits = editsOf(values, opening);
+        const isUntouched = Object.keys(edits).length === 0;
         // With full storage the draft is not kept, and saving the form says so.
-        drafts.change(() => ({ put: [[draft, edits]] })).catch(noop);
+        drafts
+          .change(() => (isUntouched ? { remove: [draft] } : { put: [[draft, edits]] }))
+          .catch(noop);
       }, SAVE_AFTER_MS),
     [draft, drafts, opening],
   );
 
   const form = useForm({
-    defaults: { ...opening, ...store.get(drafts.entries).get(draft) },
+    defaults: { ...opening, ...restored },
+    refusal,
     send: (values) => send(values, editsOf(values, opening)),
     async onSaved(values) {
       keep.cancel();
@@ -52,5 +57,11 @@ export function useDraftedForm({ draft, defaults, send, onSaved }: Options): For
     };
   }, [keep, subscribe]);
 
-  return form;
+  function discardDraft(): void {
+    form.reset(opening);
+    setRestored({});
+    keep(opening);
+  }
+
+  return Object.keys(restored).length > 0 ? { ...form, discardDraft } : form;
 }

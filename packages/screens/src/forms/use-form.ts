@@ -10,6 +10,8 @@ export interface Form extends UseFormReturn {
   /** The fields on screen now. A refusal that names none of them shows beside the button instead. */
   shown: Set<string>;
   problem: string | undefined;
+  /** Set while the form holds typing that was restored from an earlier time. */
+  discardDraft?: () => void;
 }
 
 export interface FormOptions {
@@ -17,13 +19,15 @@ export interface FormOptions {
   /** Checks and saves the values. The rules are the domain's, so no form restates them. */
   send: (values: Values) => Promise<Refusal | undefined>;
   onSaved?: (values: Values) => unknown;
+  /** Why the server turned these values down, on a form that corrects them. */
+  refusal?: Refusal;
 }
 
 /** A form that shows a refusal beside its field and keeps what was typed. */
-export function useForm({ defaults, send, onSaved }: FormOptions): Form {
+export function useForm({ defaults, send, onSaved, refusal: earlier }: FormOptions): Form {
   const form = useHookForm({ defaultValues: defaults });
   const [shown] = useState(() => new Set<string>());
-  const [problem, setProblem] = useState<string>();
+  const [problem, setProblem] = useState(earlier?.detail);
 
   function show({ detail, fields = {} }: Refusal): void {
     const wrong = [...shown].filter((name) => name in fields);

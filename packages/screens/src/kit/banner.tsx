@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Inline } from './layout';
 import { Text } from './text';
@@ -9,9 +10,11 @@ interface Props {
   text: string;
   tone?: Tone;
   icon?: Glyph;
+  /** A plain button that answers the text. */
+  children?: ReactNode;
 }
 
-export function Banner({ text, tone = 'warning', icon = Info }: Props): ReactNode {
+export function Banner({ text, tone = 'warning', icon = Info, children }: Props): ReactNode {
   const backgroundColor = useColours()[`${tone}Tint`];
   return (
     <Inline
@@ -23,6 +26,11 @@ export function Banner({ text, tone = 'warning', icon = Info }: Props): ReactNod
       <Text kind="label" colour={tone}>
         {text}
       </Text>
+      {children ? <View style={styles.action}>{children}</View> : null}
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { marginLeft: 'auto', marginRight: -space.s, marginVertical: -space.m },
+});

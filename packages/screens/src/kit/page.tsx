@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout';
-import { size, space, useColours } from './theme';
+import { size, space, useColours, useIsShort } from './theme';
 
 export interface PageProps {
-  /** Stays above the content as it scrolls. */
+  /** One slim row that always stays at the top. */
+  bar?: ReactNode;
+  /** Stays above the content, or scrolls away with it where it would leave too little room. */
   header?: ReactNode;
   /** Stays below the content, above the keyboard: the place for the main button. */
   footer?: ReactNode;
@@ -19,35 +21,40 @@ export interface PageProps {
 }
 
 /** The frame of every screen. It keeps clear of the notch, the home bar and the keyboard. */
-export function Page({
-  header,
-  footer,
-  scroll = 'auto',
-  scrollKey,
-  wide,
-  children,
-}: PageProps): ReactNode {
+export function Page(props: PageProps): ReactNode {
+  const { bar, header, footer, scroll = 'auto', scrollKey, wide, children } = props;
   const colours = useColours();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const headerScrolls = useIsShort() && scroll !== 'none';
   const column = [styles.column, !wide && { maxWidth: size.column }];
   const safe = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  const heading = header ? <View style={column}>{header}</View> : null;
+
+  useEffect(() => {
+    if (scrollKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so the room kept for that is not needed twice.
+      keyboardVerticalOffset={-bottom}
       style={[styles.fill, { backgroundColor: colours.ground }]}
     >
       <View style={[styles.fill, safe]}>
-        {header ? <View style={column}>{header}</View> : null}
+        {bar ? <View style={column}>{bar}</View> : null}
+        {!headerScrolls && heading}
         {scroll === 'none' ? (
           <View style={[column, styles.fill]}>{children}</View>
         ) : (
           <ScrollView
-            key={scrollKey}
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
             scrollEnabled={scroll === 'auto'}
           >
-            <Column gap="xl" style={[column, styles.content]}>
+            {headerScrolls && heading}
+            <Column key={scrollKey} gap="xl" style={[column, styles.content]}>
               {children}
             </Column>
           </ScrollView>

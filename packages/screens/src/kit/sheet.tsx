@@ -1,28 +1,31 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './button';
 import { Column, Inline } from './layout';
+import { Overlay } from './overlay';
 import { Heading, Text } from './text';
 import { radius, space, useColours, useIsDesk } from './theme';
 
 interface SheetProps {
   title: string;
   onClose: () => void;
-  /** Takes most of the screen's height, for a list. */
+  /** Takes most of the screen's height, for content that scrolls itself. */
   tall?: boolean;
+  /** Stays in sight below the content: the place for the main button. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-/** A panel over the screen, shown for as long as it is rendered. Back and Escape close it. */
-export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode {
+/** A panel over the screen, shown for as long as it is rendered. */
+export function Sheet({ title, onClose, tall, footer, children }: SheetProps): ReactNode {
   const colours = useColours();
   const isDesk = useIsDesk();
   const paddingBottom = space.l + useSafeAreaInsets().bottom;
 
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, isDesk && styles.centred, { backgroundColor: colours.scrim }]}
@@ -41,11 +44,18 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactNode
             </Heading>
             <Button label="Cancel" icon={X} iconOnly look="plain" onPress={onClose} />
           </Inline>
-          {children}
+          {tall ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller}>
+              <Column style={styles.content}>{children}</Column>
+            </ScrollView>
+          )}
+          {footer ? <Column gap="xs">{footer}</Column> : null}
         </Column>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
@@ -65,9 +75,14 @@ export function Confirm({
   onClose,
 }: ConfirmProps): ReactNode {
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button label={action} look="main" tone={tone} onPress={() => onConfirm().then(onClose)} />
+      }
+    >
       <Text>{text}</Text>
-      <Button label={action} look="main" tone={tone} onPress={() => onConfirm().then(onClose)} />
     </Sheet>
   );
 }
@@ -87,4 +102,7 @@ const styles = StyleSheet.create({
   dialog: { borderRadius: radius.sheet, maxHeight: 640 },
   tall: { height: '88%' },
   title: { flex: 1 },
+  // Reaches past the content, so that no focus ring is cut off.
+  scroller: { marginHorizontal: -space.l, marginVertical: -space.xs },
+  content: { paddingHorizontal: space.l, paddingVertical: space.xs },
 });

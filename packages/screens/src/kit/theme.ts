@@ -62,7 +62,7 @@ export const paper = { sheet: '#FFFFFF', ink: '#111216', hint: '#5F636E' };
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 };
 export const radius = { group: 12, sheet: 20, capsule: 999 };
-export const size = { target: 48, mainButton: 56, column: 760, desk: 1000 };
+export const size = { target: 48, mainButton: 56, column: 760, desk: 1000, shortWindow: 700 };
 
 export const type = {
   title: { fontSize: 28, lineHeight: 36, fontWeight: '700', letterSpacing: -0.4 },
@@ -101,4 +101,10 @@ export function useColours(): Colours {
 /** Layout follows the window's width, never the platform. */
 export function useIsDesk(): boolean {
   return useWindowDimensions().width >= size.desk;
+}
+
+/** A small phone, one on its side or one with large text: few lines fit in its height. */
+export function useIsShort(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < size.shortWindow;
 }

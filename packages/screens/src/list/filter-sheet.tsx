@@ -10,7 +10,7 @@ import {
 } from '@fsc/domain/search/filters';
 import { sortBy, xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DateField, PickerField } from '../forms/fields';
 import { SaveButton } from '../forms/save-button';
 import { FormContext, useField } from '../forms/use-field';
@@ -19,7 +19,7 @@ import { Button } from '../kit/button';
 import type { Option } from '../kit/choice';
 import { useFieldFrame } from '../kit/input';
 import { Labelled } from '../kit/labelled';
-import { Column, Inline } from '../kit/layout';
+import { Inline } from '../kit/layout';
 import { Sheet } from '../kit/sheet';
 import { Tap } from '../kit/tap';
 import { Text } from '../kit/text';
@@ -59,10 +59,10 @@ function DateRange({ kind }: { kind: DateKind }): ReactNode {
   return (
     <Inline wrap style={styles.range}>
       <View style={styles.date}>
-        <DateField name={`${kind}From`} label={`${dateLabels[kind]} from`} />
+        <DateField name={`${kind}From`} label={`${dateLabels[kind]} from`} optional />
       </View>
       <View style={styles.date}>
-        <DateField name={`${kind}To`} label={`${dateLabels[kind]} to`} />
+        <DateField name={`${kind}To`} label={`${dateLabels[kind]} to`} optional />
       </View>
     </Inline>
   );
@@ -103,30 +103,29 @@ export function FilterSheet({ filters, onChange, onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet title="Filters" onClose={onClose}>
-      <FormContext value={form}>
-        <ScrollView>
-          <Column style={styles.fields}>
-            <StatusField />
-            {isAdmin(user) && <PickerField name="regionId" label="Region" options={regions} />}
-            {runsDesk && <PickerField name="assigneeId" label="Assignee" options={people} />}
-            <DateRange kind="created" />
-            <DateRange kind="visit" />
-          </Column>
-        </ScrollView>
-        <Column gap="xs">
-          <SaveButton label="Show complaints" />
-          <Button label="Clear filters" look="plain" onPress={clear} />
-        </Column>
-      </FormContext>
-    </Sheet>
+    <FormContext value={form}>
+      <Sheet
+        title="Filters"
+        onClose={onClose}
+        footer={
+          <>
+            <SaveButton label="Show complaints" />
+            <Button label="Clear filters" look="plain" onPress={clear} />
+          </>
+        }
+      >
+        <StatusField />
+        {isAdmin(user) && <PickerField name="regionId" label="Region" options={regions} />}
+        {runsDesk && <PickerField name="assigneeId" label="Assignee" options={people} />}
+        <DateRange kind="created" />
+        <DateRange kind="visit" />
+      </Sheet>
+    </FormContext>
   );
 }
 
 const styles = StyleSheet.create({
-  // Leaves room for the focus ring, which the scrolling area would cut off.
-  fields: { padding: 2 },
   status: { flexGrow: 1, flexBasis: '40%' },
   range: { alignItems: 'flex-start' },
-  date: { flexGrow: 1, flexBasis: 160 },
+  date: { flexGrow: 1, flexBasis: 220 },
 });

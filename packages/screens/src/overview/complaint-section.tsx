@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
+import { mayEdit } from '../complaint-form/edit-complaint-screen';
 import { useComplaint, useMay, useNameOf } from '../complaint/context';
 import { Banner } from '../kit/banner';
 import { Cell, Fact, Group, Row } from '../kit/group';
@@ -17,7 +18,7 @@ export function ComplaintSection(): ReactNode {
     useComplaint();
   const nameOf = useNameOf();
   const { moment } = useTimes();
-  const mayWork = useMay();
+  const isEditable = useMay(mayEdit);
   const manages = useMay(mayManage);
   const open = (screen: string) => (): void => router.push(`/complaints/${id}/${screen}`);
 
@@ -43,7 +44,7 @@ export function ComplaintSection(): ReactNode {
             onPress={open('assign')}
           />
         )}
-        {(mayWork || manages) && (
+        {isEditable && (
           <Row title="Edit complaint" icon={Pencil} colour="accent" onPress={open('edit')} />
         )}
         <Row title="Audit timeline" icon={ScrollText} onPress={open('timeline')} />

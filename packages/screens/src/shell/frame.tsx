@@ -6,6 +6,7 @@ import { ComplaintList } from '../list/complaint-list';
 import { useColours, useIsDesk } from '../kit/theme';
 import { sectionOf, useDestinations } from './destinations';
 import { SideBar, TabBar } from './navigation';
+import { IsBesideContext } from './use-window-title';
 
 /** Puts navigation around the current screen, and on a desk keeps the list beside a complaint. */
 export function Frame({ children }: { children: ReactNode }): ReactNode {
@@ -22,7 +23,9 @@ export function Frame({ children }: { children: ReactNode }): ReactNode {
       <View role="main" style={[styles.fill, styles.across]}>
         {isDesk && sectionOf(pathname) === '/' && (
           <View style={[styles.list, { borderColor }]}>
-            <ComplaintList />
+            <IsBesideContext value>
+              <ComplaintList />
+            </IsBesideContext>
           </View>
         )}
         <SafeAreaInsetsContext value={hasTabBar ? { ...insets, bottom: 0 } : insets}>

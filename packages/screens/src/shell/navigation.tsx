@@ -68,14 +68,15 @@ export function TabBar(): ReactNode {
 
 export function SideBar(): ReactNode {
   const { surface, line } = useColours();
-  const paddingTop = space.m + useSafeAreaInsets().top;
+  const { top, bottom } = useSafeAreaInsets();
+  const safe = { paddingTop: space.m + top, paddingBottom: space.m + bottom };
   const organisation = useOrganisation();
   const user = useUser();
   const destinations = useDestinations();
   return (
     <Column
       role="navigation"
-      style={[styles.sideBar, { backgroundColor: surface, borderColor: line, paddingTop }]}
+      style={[styles.sideBar, safe, { backgroundColor: surface, borderColor: line }]}
     >
       <Inline gap="m" style={styles.brand}>
         <Logo size={36} />

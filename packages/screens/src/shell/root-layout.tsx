@@ -2,17 +2,18 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { Toaster } from 'sonner-native';
 import { FirstPasswordScreen } from '../account/password-screens';
 import { NoRoleScreen } from '../account/no-role-screen';
 import { SignInScreen } from '../account/sign-in-screen';
-import { type, useColours, useIsDark } from '../kit/theme';
+import { useColours } from '../kit/theme';
+import { Toasts } from '../kit/toasts';
 import { useAlerts } from '../notifications/use-alerts';
 import { useClient } from '../session/context';
 import { SessionProvider } from '../session/provider';
 import { useUser } from '../session/state';
 import { useSyncToasts } from '../sync/use-sync-toasts';
 import { useInterruptedCheckIns } from '../visits/use-check-in';
+import { ScreenCrash } from './crash-screens';
 import { Frame } from './frame';
 
 function App(): ReactNode {
@@ -22,7 +23,10 @@ function App(): ReactNode {
   useInterruptedCheckIns();
   return (
     <Frame>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+      <Stack
+        unstable_screenErrorBoundary={ScreenCrash}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+      />
     </Frame>
   );
 }
@@ -37,7 +41,6 @@ function AppOnceAllowed(): ReactNode {
 export function RootLayout(): ReactNode {
   const session = useAtomValue(useClient().session);
   const { store } = useClient();
-  const isDark = useIsDark();
   return (
     <>
       <StatusBar />
@@ -48,11 +51,7 @@ export function RootLayout(): ReactNode {
       ) : (
         <SignInScreen />
       )}
-      <Toaster
-        theme={isDark ? 'light' : 'dark'}
-        toastOptions={{ titleStyle: type.label }}
-        positionerStyle={{ maxWidth: 480, alignSelf: 'center' }}
-      />
+      <Toasts />
     </>
   );
 }

@@ -10,8 +10,9 @@ import { size, space, useIsDesk } from '../kit/theme';
 import { useOrganisation } from '../session/state';
 import { SyncLine } from '../sync/sync-line';
 import { useGoBack } from './use-go-back';
+import { useWindowTitle } from './use-window-title';
 
-export interface ScreenProps extends PageProps {
+export interface ScreenProps extends Omit<PageProps, 'bar'> {
   title: string;
   subtitle?: string;
   /** `phone` is for screens that a desk reaches from its side bar or list, and `never` for tabs. */
@@ -58,29 +59,28 @@ export function Screen({
   header,
   ...page
 }: ScreenProps): ReactNode {
+  useWindowTitle(title);
   return (
     <Page
       {...page}
+      bar={<TopBar back={back} />}
       header={
-        <>
-          <TopBar back={back} />
-          <Column gap="s">
-            <Inline wrap style={[styles.spread, styles.titleRow]}>
-              <Column gap="none" style={styles.titles}>
-                <Heading level={1} kind="title" numberOfLines={2}>
-                  {title}
-                </Heading>
-                {subtitle ? <Detail numberOfLines={2}>{subtitle}</Detail> : null}
-              </Column>
-              {actions ? (
-                <Inline wrap style={styles.titles}>
-                  {actions}
-                </Inline>
-              ) : null}
-            </Inline>
-            {header}
-          </Column>
-        </>
+        <Column gap="s">
+          <Inline wrap style={[styles.spread, styles.titleRow]}>
+            <Column gap="none" style={styles.titles}>
+              <Heading level={1} kind="title" numberOfLines={2}>
+                {title}
+              </Heading>
+              {subtitle ? <Detail numberOfLines={2}>{subtitle}</Detail> : null}
+            </Column>
+            {actions ? (
+              <Inline wrap style={styles.titles}>
+                {actions}
+              </Inline>
+            ) : null}
+          </Inline>
+          {header}
+        </Column>
       }
     />
   );

@@ -1,10 +1,15 @@
-import { router, usePathname } from 'expo-router';
+import { router, useNavigation, usePathname } from 'expo-router';
 
-/** Goes back or, on a screen that was opened by its address, up to its record or the list. */
+const RECORD_OF_A_FORM = /^\/(complaints|customers|units)\/[^/]+(?=\/)/;
+
+/** Goes back. After a reload or a link only the list lies beneath, so a form goes to its record. */
 export function useGoBack(): () => void {
-  const pathname = usePathname();
+  const navigation = useNavigation();
+  const record = RECORD_OF_A_FORM.exec(usePathname())?.[0];
   return () => {
-    if (router.canGoBack()) router.back();
-    else router.replace(/^\/(complaints|customers|units)\/[^/]+(?=\/)/.exec(pathname)?.[0] ?? '/');
+    const screensBeneath = navigation.getState()?.index ?? 0;
+    if (record && screensBeneath <= 1) router.replace(record);
+    else if (router.canGoBack()) router.back();
+    else router.replace('/');
   };
 }

@@ -19,8 +19,9 @@ import { usePartName } from '../parts/catalogue';
 import { useSession } from '../session/context';
 import { useUser } from '../session/state';
 import { useGoBack } from '../shell/use-go-back';
-import { SignatureField, useSignaturePad } from './signature-field';
+import { SignatureField } from './signature-field';
 import { Summary } from './summary';
+import { useSignaturePad } from './use-signature-pad';
 
 /** For a duplicate, a fix by phone, or a customer who will not sign. */
 export function FinishUnsignedScreen(): ReactNode {
@@ -29,16 +30,15 @@ export function FinishUnsignedScreen(): ReactNode {
   const { submit } = useSession();
   const ids = { logId: useNewId(), signOffId: useNewId() };
   const partName = usePartName();
-  const pad = useSignaturePad();
   const needsResolution = !currentResolution(complaint);
 
   function summaryWith(text: string): string {
     return workSummary(complaint, partName, needsResolution ? text.trim() : undefined);
   }
 
-  async function send({ text, unsignedReason, strokes }: Values): Promise<Refusal | undefined> {
+  async function send({ text, unsignedReason, drawing }: Values): Promise<Refusal | undefined> {
     if (!mayFinishUnsigned(user, complaint)) return refuse('invalid-transition');
-    const signaturePng = await pad.capture(strokes);
+    const signaturePng = await pad.capture(drawing);
     if (typeof signaturePng !== 'string') return signaturePng;
 
     const finish = { ...ids, text, unsignedReason, signaturePng, summary: summaryWith(text) };
@@ -53,11 +53,12 @@ export function FinishUnsignedScreen(): ReactNode {
 
   const form = useDraftedForm({
     draft: `finish-unsigned/${complaint.id}/${complaint.reopenCount}`,
-    defaults: { text: '', unsignedReason: '', strokes: [] },
+    defaults: { text: '', unsignedReason: '', drawing: null },
     send,
     onSaved: useGoBack(),
   });
   const text: string = useWatch({ control: form.control, name: 'text' });
+  const pad = useSignaturePad(summaryWith(text));
 
   return (
     <FormScreen
@@ -80,7 +81,7 @@ export function FinishUnsignedScreen(): ReactNode {
         <SignatureField pad={pad} />
       </Fields>
       <Group title="Work summary">
-        <Summary text={summaryWith(text)} />
+        <Summary text={pad.summary} />
       </Group>
     </FormScreen>
   );

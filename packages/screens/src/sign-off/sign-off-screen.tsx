@@ -9,8 +9,9 @@ import { Group } from '../kit/group';
 import { usePartName } from '../parts/catalogue';
 import { useSession } from '../session/context';
 import { useGoBack } from '../shell/use-go-back';
-import { SignatureField, useSignaturePad } from './signature-field';
+import { SignatureField } from './signature-field';
 import { Summary } from './summary';
+import { useSignaturePad } from './use-signature-pad';
 
 export function SignOffScreen(): ReactNode {
   const complaint = useComplaint();
@@ -18,13 +19,13 @@ export function SignOffScreen(): ReactNode {
   const { submit } = useSession();
   const id = useNewId();
   const summary = workSummary(complaint, usePartName());
-  const pad = useSignaturePad();
+  const pad = useSignaturePad(summary);
 
   const form = useDraftedForm({
     draft: `sign-off/${complaintId}/${reopenCount}`,
-    defaults: { customerName: complaint.customer.name, remark: '', strokes: [] },
-    async send({ customerName, remark, strokes }) {
-      const signaturePng = await pad.capture(strokes);
+    defaults: { customerName: complaint.customer.name, remark: '', drawing: null },
+    async send({ customerName, remark, drawing }) {
+      const signaturePng = await pad.capture(drawing);
       if (typeof signaturePng !== 'string') return signaturePng;
       return submit('recordSignOff', {
         id,

@@ -1,62 +1,40 @@
-import { isSignature, type Stroke } from '@fsc/domain/sign-off/signature';
+import type { Stroke } from '@fsc/domain/sign-off/signature';
+import { Stack } from 'expo-router';
 import Eraser from 'lucide-react-native/icons/eraser';
-import { useRef, useState, type ReactNode, type RefObject } from 'react';
-import { View, type HostInstance, type LayoutChangeEvent } from 'react-native';
-import { useDevice } from '../device/context';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useEnclosingForm, useField } from '../forms/use-field';
 import { Button } from '../kit/button';
 import { Labelled } from '../kit/labelled';
-import { refuse, type Refusal } from '@fsc/domain/refusals';
+import { Inline } from '../kit/layout';
 import { SignaturePad } from './signature-pad';
+import { strokesUnder, type Drawing, type Pad } from './use-signature-pad';
 
-interface Pad {
-  sheetRef: RefObject<HostInstance | null>;
-  scroll: 'auto' | 'locked';
-  onDrawing: (isDrawing: boolean) => void;
-  onLayout: (event: LayoutChangeEvent) => void;
-  /** The drawing as a base64 PNG, or why there is none. */
-  capture: (strokes: Stroke[]) => Promise<string | Refusal>;
-}
+/** An iPhone would take a stroke from left to right for a swipe back. */
+const WITHOUT_SWIPE_BACK = { gestureEnabled: false };
 
-/** One pixel a point is legible in print, and small enough to send on one bar of signal. */
-export function useSignaturePad(): Pad {
-  const { captureView } = useDevice();
-  const sheetRef = useRef<HostInstance>(null);
-  const size = useRef({ width: 320, height: 180 });
-  const [isDrawing, onDrawing] = useState(false);
-
-  return {
-    sheetRef,
-    scroll: isDrawing ? 'locked' : 'auto',
-    onDrawing,
-    onLayout({ nativeEvent: { layout } }) {
-      size.current = { width: Math.round(layout.width), height: Math.round(layout.height) };
-    },
-    async capture(strokes) {
-      if (!isSignature(strokes) || !sheetRef.current)
-        return refuse('signature-required', 'signaturePng');
-      return captureView(sheetRef.current, size.current).catch(() =>
-        refuse('signature-not-captured', 'signaturePng'),
-      );
-    },
-  };
-}
-
-/** Keeps the drawing in the form as `strokes`, and shows refusals of `signaturePng`. */
+/** Keeps the signature in the form as `drawing`, and shows refusals of `signaturePng`. */
 export function SignatureField({ pad }: { pad: Pad }): ReactNode {
-  const { sheetRef, onDrawing, onLayout } = pad;
-  const { value: strokes = [], onChange } = useField<Stroke[]>('strokes');
+  const { summary, sheetRef, onDrawing, onLayout } = pad;
+  const { value: drawing, onChange } = useField<Drawing | null>('drawing');
   const { error } = useField('signaturePng');
   const { clearErrors } = useEnclosingForm();
+  const strokes = strokesUnder(summary, drawing);
+  const isOutdated = drawing && drawing.summary !== summary;
 
   function add(stroke: Stroke): void {
-    onChange([...strokes, stroke]);
+    onChange({ summary, strokes: [...strokes, stroke] });
     clearErrors('signaturePng');
   }
 
   return (
     <View>
-      <Labelled label="Signature" error={error}>
+      <Stack.Screen options={WITHOUT_SWIPE_BACK} />
+      <Labelled
+        label="Signature"
+        hint={isOutdated ? 'The work summary has changed, so it needs a new signature.' : undefined}
+        error={error}
+      >
         <SignaturePad
           sheetRef={sheetRef}
           strokes={strokes}
@@ -66,9 +44,9 @@ export function SignatureField({ pad }: { pad: Pad }): ReactNode {
           onLayout={onLayout}
         />
       </Labelled>
-      <View style={{ alignItems: 'flex-start' }}>
-        <Button label="Clear" look="plain" icon={Eraser} onPress={() => onChange([])} />
-      </View>
+      <Inline>
+        <Button label="Clear" look="plain" icon={Eraser} onPress={() => onChange(null)} />
+      </Inline>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { Confirm } from '../kit/sheet';
 import { useChangeStatus } from './use-change-status';
 
 /** Closes the complaint, after a warning if some of its evidence has not arrived. */
-export function CloseButton({ label, look }: { label: string; look?: 'main' }): ReactNode {
+export function CloseButton({ label }: { label: string }): ReactNode {
   const { evidence } = useComplaint();
   const changeStatus = useChangeStatus();
   const [isWarning, setWarning] = useState(false);
@@ -15,7 +15,7 @@ export function CloseButton({ label, look }: { label: string; look?: 'main' }): 
 
   return (
     <>
-      <Button label={label} look={look} onPress={missing > 0 ? () => setWarning(true) : close} />
+      <Button label={label} onPress={missing > 0 ? () => setWarning(true) : close} />
       {isWarning && (
         <Confirm
           title="Some evidence has not arrived"

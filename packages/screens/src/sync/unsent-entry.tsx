@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { report } from '../forms/report';
 import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
-import { Text } from '../kit/text';
+import { Detail, Text } from '../kit/text';
 import { useSession } from '../session/context';
 import { correctionPathOf } from './corrections';
 import { titleOf, wordsOf } from './entry-words';
@@ -24,6 +24,9 @@ export function UnsentEntry({ entry, why }: { entry: OutboxEntry; why?: string }
         </Text>
       ) : null}
       {entry.refusal && <Banner tone="danger" text={entry.refusal.detail} />}
+      {entry.name === 'recordSignOff' && entry.state === 'refused' && (
+        <Detail>A signature cannot be corrected. Discard it and take the sign-off again.</Detail>
+      )}
       {needsAttention(entry) && (
         <Remedies
           correctionPath={correctionPathOf(entry)}

@@ -27,7 +27,7 @@ export function UnitFields({ prefix = '' }: { prefix?: string }): ReactNode {
       <SerialField name="serialNo" label="Serial number" />
       <PickerField name={`${prefix}modelId`} label="Model" options={models} />
       <DateField name={`${prefix}installDate`} label="Install date" />
-      <DateField name={`${prefix}warrantyEnd`} label="Warranty end" hint={warrantyHint} />
+      <DateField name={`${prefix}warrantyEnd`} label="Warranty end" hint={warrantyHint} optional />
     </>
   );
 }

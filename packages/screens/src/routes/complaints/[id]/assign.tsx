@@ -1,4 +1,5 @@
-import { forComplaint } from '../../../complaint/for-complaint';
+import { mayManage } from '@fsc/domain/access/permissions';
+import { forComplaintForm } from '../../../complaint/for-complaint-form';
 import { AssignScreen } from '../../../assign/assign-screen';
 
-export default forComplaint(AssignScreen);
+export default forComplaintForm(AssignScreen, mayManage);

@@ -1,4 +1,4 @@
-import { forComplaint } from '../../../complaint/for-complaint';
+import { forComplaintForm } from '../../../complaint/for-complaint-form';
 import { CaptureScreen } from '../../../evidence/capture-screen';
 
-export default forComplaint(CaptureScreen);
+export default forComplaintForm(CaptureScreen);

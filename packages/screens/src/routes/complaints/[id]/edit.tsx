@@ -1,4 +1,4 @@
-import { forComplaint } from '../../../complaint/for-complaint';
-import { EditComplaintScreen } from '../../../complaint-form/edit-complaint-screen';
+import { forComplaintForm } from '../../../complaint/for-complaint-form';
+import { EditComplaintScreen, mayEdit } from '../../../complaint-form/edit-complaint-screen';
 
-export default forComplaint(EditComplaintScreen);
+export default forComplaintForm(EditComplaintScreen, mayEdit);

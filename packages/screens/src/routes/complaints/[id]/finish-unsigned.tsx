@@ -1,4 +1,5 @@
-import { forComplaint } from '../../../complaint/for-complaint';
+import { mayFinishUnsigned } from '@fsc/domain/sign-off/finish-unsigned';
+import { forComplaintForm } from '../../../complaint/for-complaint-form';
 import { FinishUnsignedScreen } from '../../../sign-off/finish-unsigned-screen';
 
-export default forComplaint(FinishUnsignedScreen);
+export default forComplaintForm(FinishUnsignedScreen, mayFinishUnsigned);

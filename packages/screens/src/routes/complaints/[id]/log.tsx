@@ -1,4 +1,4 @@
-import { forComplaint } from '../../../complaint/for-complaint';
+import { forComplaintForm } from '../../../complaint/for-complaint-form';
 import { WorkLogScreen } from '../../../work-log/work-log-screen';
 
-export default forComplaint(WorkLogScreen);
+export default forComplaintForm(WorkLogScreen);

@@ -1,4 +1,5 @@
-import { forComplaint } from '../../../complaint/for-complaint';
+import { supervises } from '@fsc/domain/access/permissions';
+import { forComplaintForm } from '../../../complaint/for-complaint-form';
 import { MoveComplaintScreen } from '../../../units/move-complaint';
 
-export default forComplaint(MoveComplaintScreen);
+export default forComplaintForm(MoveComplaintScreen, supervises);

@@ -1,4 +1,5 @@
-import { forComplaint } from '../../../complaint/for-complaint';
+import { supervises } from '@fsc/domain/access/permissions';
+import { forComplaintForm } from '../../../complaint/for-complaint-form';
 import { ReopenScreen } from '../../../status/reopen-screen';
 
-export default forComplaint(ReopenScreen);
+export default forComplaintForm(ReopenScreen, supervises);

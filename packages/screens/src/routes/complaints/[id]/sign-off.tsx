@@ -1,4 +1,4 @@
-import { forComplaint } from '../../../complaint/for-complaint';
+import { forComplaintForm } from '../../../complaint/for-complaint-form';
 import { SignOffScreen } from '../../../sign-off/sign-off-screen';
 
-export default forComplaint(SignOffScreen);
+export default forComplaintForm(SignOffScreen);

@@ -1,4 +1,4 @@
-import { forComplaint } from '../../../complaint/for-complaint';
+import { forComplaintForm } from '../../../complaint/for-complaint-form';
 import { WorkDoneScreen } from '../../../work-log/work-done-screen';
 
-export default forComplaint(WorkDoneScreen);
+export default forComplaintForm(WorkDoneScreen);

@@ -1,4 +1,4 @@
-import { forComplaint } from '../../../../complaint/for-complaint';
+import { forComplaintForm } from '../../../../complaint/for-complaint-form';
 import { RequestPartScreen } from '../../../../parts/request-part-screen';
 
-export default forComplaint(RequestPartScreen);
+export default forComplaintForm(RequestPartScreen);

@@ -1,4 +1,5 @@
-import { forComplaint } from '../../../../complaint/for-complaint';
+import { mayCarryOut } from '@fsc/domain/access/permissions';
+import { forComplaintForm } from '../../../../complaint/for-complaint-form';
 import { ReplacementScreen } from '../../../../replacements/replacement-screen';
 
-export default forComplaint(ReplacementScreen);
+export default forComplaintForm(ReplacementScreen, mayCarryOut);

@@ -1,4 +1,4 @@
-import { forComplaint } from '../../../../complaint/for-complaint';
+import { forComplaintForm } from '../../../../complaint/for-complaint-form';
 import { PlannerScreen } from '../../../../visits/planner-screen';
 
-export default forComplaint(PlannerScreen);
+export default forComplaintForm(PlannerScreen);

@@ -1,4 +1,4 @@
-import { forComplaint } from '../../../../../complaint/for-complaint';
+import { forComplaintForm } from '../../../../../complaint/for-complaint-form';
 import { CancelRequestScreen } from '../../../../../parts/request-forms';
 
-export default forComplaint(CancelRequestScreen);
+export default forComplaintForm(CancelRequestScreen);

@@ -1,4 +1,5 @@
-import { forComplaint } from '../../../../../complaint/for-complaint';
+import { mayManage } from '@fsc/domain/access/permissions';
+import { forComplaintForm } from '../../../../../complaint/for-complaint-form';
 import { RejectPartScreen } from '../../../../../parts/request-forms';
 
-export default forComplaint(RejectPartScreen);
+export default forComplaintForm(RejectPartScreen, mayManage);

@@ -1,4 +1,5 @@
-import { forComplaint } from '../../../../../complaint/for-complaint';
+import { supervises } from '@fsc/domain/access/permissions';
+import { forComplaintForm } from '../../../../../complaint/for-complaint-form';
 import { VoidReplacementScreen } from '../../../../../replacements/void-screen';
 
-export default forComplaint(VoidReplacementScreen);
+export default forComplaintForm(VoidReplacementScreen, supervises);

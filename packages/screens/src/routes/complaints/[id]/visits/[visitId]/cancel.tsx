@@ -1,4 +1,4 @@
-import { forComplaint } from '../../../../../complaint/for-complaint';
+import { forComplaintForm } from '../../../../../complaint/for-complaint-form';
 import { CancelVisitScreen } from '../../../../../visits/ending-screens';
 
-export default forComplaint(CancelVisitScreen);
+export default forComplaintForm(CancelVisitScreen);

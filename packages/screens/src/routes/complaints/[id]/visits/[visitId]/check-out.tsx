@@ -1,4 +1,4 @@
-import { forComplaint } from '../../../../../complaint/for-complaint';
+import { forComplaintForm } from '../../../../../complaint/for-complaint-form';
 import { CheckOutScreen } from '../../../../../visits/ending-screens';
 
-export default forComplaint(CheckOutScreen);
+export default forComplaintForm(CheckOutScreen);

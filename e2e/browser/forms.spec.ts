@@ -1,0 +1,74 @@
+import { expect } from '@playwright/test';
+import { complaintId, newLog } from '../support/sample';
+import { button, choose, drawSignature, field, openTab, status, tap, text } from './actions';
+import { test } from './fixtures';
+
+const job = complaintId('inProgress');
+
+test('a restored draft says so, and discarding it empties the form for good', async ({ open }) => {
+  const phone = await open('technician');
+  const notice = text(phone, 'Unsaved draft restored');
+  const damage = phone.getByRole('radio', { name: 'Damage' });
+
+  await tap(phone, 'New complaint');
+  await choose(phone, 'Damage');
+  await field(phone, 'Description').fill('Hail cracked two panels');
+  await expect(notice).toHaveCount(0);
+  await tap(phone, 'Back');
+  await tap(phone, 'New complaint');
+  await expect(notice).toBeVisible();
+  await expect(damage).toBeChecked();
+
+  await tap(phone, 'Discard');
+  await expect(damage).not.toBeChecked();
+  await tap(phone, 'Back');
+  await tap(phone, 'New complaint');
+  await expect(field(phone, 'Description')).toHaveValue('');
+  await expect(notice).toHaveCount(0);
+});
+
+test('a drafted signature counts only under the summary that was signed', async ({
+  open,
+  server,
+}) => {
+  const phone = await open('technician', { path: `/complaints/${job}/sign-off` });
+  await expect(phone).toHaveTitle(/^Customer sign-off · /);
+  await drawSignature(phone);
+  await tap(phone, 'Back');
+  await expect(phone).toHaveTitle(/^SC-\d+ · /);
+  await openTab(phone, 'Sign-off');
+  await tap(phone, 'Take sign-off');
+  await expect(text(phone, 'Unsaved draft restored')).toBeVisible();
+  await expect(text(phone, 'Sign here')).toHaveCount(0);
+
+  const supervisor = await server.as('supervisor');
+  await supervisor.command('addWorkLog', newLog(job, 'The roof leaks too', 'diagnosis'));
+  await expect(text(phone, 'it needs a new signature')).toBeVisible();
+  await tap(phone, 'Save signature');
+  await expect(phone.getByRole('alert')).toHaveText('Draw a signature on the pad');
+});
+
+test('a form opened by its address saves to its complaint, or refuses before any typing', async ({
+  open,
+}) => {
+  const phone = await open('technician', { path: `/complaints/${job}/log` });
+  await field(phone, 'Details').fill('Dried the junction box');
+  await tap(phone, 'Save entry');
+  await expect(status(phone)).toContainText('In-Progress');
+
+  await phone.goto(`/complaints/${complaintId('closedWithSwap')}/log`);
+  await expect(text(phone, 'Closed complaints are read-only')).toBeVisible();
+  await phone.goto(`/complaints/${job}/assign`);
+  await expect(text(phone, 'Not permitted')).toBeVisible();
+});
+
+test('a screen that crashes says what to do, and the rest of the app goes on', async ({ open }) => {
+  const phone = await open('technician', { path: `/complaints/${job}` });
+  await phone.route('**/api/units/*', (route) => route.fulfill({ json: { units: 0 } }));
+  await tap(phone, /INV-31877$/);
+  await expect(text(phone, 'Your saved work is safe')).toBeVisible();
+  await expect(button(phone, 'Try again')).toBeVisible();
+
+  await tap(phone, 'Back');
+  await expect(status(phone)).toContainText('In-Progress');
+});
