@@ -5,7 +5,7 @@ import { fastify, type FastifyInstance } from 'fastify';
 import { requireAccounts } from './auth/guard';
 import { limitRequestRates, limits } from './http/limits';
 import { answerErrorsAsProblems, sendProblem } from './http/problems';
-import { requestLog } from './http/request-log';
+import { OneLineEach, requestLog } from './http/request-log';
 import { sendSecurityHeaders } from './http/security-headers';
 import { drainOnClose } from './http/shutdown';
 import * as features from './routes';
@@ -14,6 +14,7 @@ import type { Services } from './services';
 export async function createServer(services: Services): Promise<FastifyInstance> {
   const app = fastify({
     loggerInstance: requestLog(services.log),
+    logController: new OneLineEach(),
     bodyLimit: limits.bodyBytes,
     trustProxy: services.settings.trustProxy,
     frameworkErrors: sendProblem,

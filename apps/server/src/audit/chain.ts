@@ -4,7 +4,7 @@ import { update, type Change } from '@fsc/domain/changes/change';
 import type { Step } from '@fsc/domain/changes/step';
 import type { Complaint } from '@fsc/domain/complaints/complaint';
 import type { Instant } from '@fsc/domain/time/calendar';
-import canonicalize from 'canonicalize';
+import { stringify as canonicalJson } from 'safe-stable-stringify';
 
 export interface AuditEvent extends TimelineEntry {
   id: string;
@@ -26,7 +26,7 @@ type ChainHead = Pick<Complaint, 'id' | 'auditCount' | 'auditHash'>;
 
 /** The event's other fields as canonical JSON (RFC 8785), so that anyone can recompute its hash. */
 export function hashedText(event: Omit<AuditEvent, 'hash'>): string {
-  return canonicalize(event) ?? '';
+  return canonicalJson(event);
 }
 
 export function hashOfEvent(event: Omit<AuditEvent, 'hash'>): string {

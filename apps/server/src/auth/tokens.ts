@@ -19,7 +19,12 @@ export interface Tokens {
 export function createTokens(key: string, clock: Clock): Tokens {
   const sign = createSigner({ key, algorithm: 'HS256', noTimestamp: true });
   // Expiry is checked below, against the clock that was handed in.
-  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
+  const verify = createVerifier({
+    key,
+    algorithms: ['HS256'],
+    ignoreExpiration: true,
+    cache: 10_000,
+  });
 
   return {
     sign({ sub, role, sid }, aud, lifetimeMs) {

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { noop } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -81,9 +82,21 @@ async function runTransaction<Result>(
   }
 }
 
+/** Sends the queries that are started together in one write, instead of one write for each. */
+class GatheringSocket extends Socket {
+  override uncork(): void {
+    process.nextTick(() => super.uncork());
+  }
+}
+
 /** Connections are pipelined: queries started together on a transaction share one round trip. */
 export function openDatabase(url: string, log: Logger): Database {
-  const pool = new pg.Pool({ ...patience, ...connectionConfig(url), pipeline: true });
+  const pool = new pg.Pool({
+    ...patience,
+    ...connectionConfig(url),
+    pipeline: true,
+    stream: () => new GatheringSocket(),
+  });
   pool.on('error', (err) => log.warn({ err }, 'an idle database connection was lost'));
   // A connection that is lost while in use fails its queries. Unheard, it would end the process.
   pool.on('connect', (client) => client.on('error', noop));

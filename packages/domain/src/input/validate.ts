@@ -19,6 +19,10 @@ function isVast(input: unknown): boolean {
 
 /** Checks a form or a request, giving the first sentence for each field that is wrong. */
 export function validate<Value>(schema: Joi.Schema<Value>, input: unknown): Validated<Value> {
+  // joi is several times quicker with its default options, so only wrong input pays for others.
+  const quick = schema.validate(input ?? {});
+  if (!quick.error) return { value: quick.value };
+
   const result = schema.validate(input ?? {}, {
     abortEarly: isVast(input),
     errors: { wrap: { label: false } },
