@@ -10,12 +10,15 @@ import { DeviceMap } from './map/map';
 import { media } from './media/media';
 import { sayHttpsIsNeeded } from './needs-https';
 import { platform } from './platform';
+import './pointer.css';
 import { print } from './print';
 import { Scanner } from './scanner';
 import { pickSpreadsheet } from './spreadsheets';
 import { nameWindow } from './window-title';
+import { nameIconsOnHover } from './tooltips';
 
 if (isSecureContext) {
+  nameIconsOnHover();
   start({
     platform,
     alerts,
