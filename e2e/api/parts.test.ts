@@ -97,3 +97,25 @@ test('a swap that uses a stock serial installs its request, until it is voided',
   await supervisor.command('voidReplacement', { ...swap, reason: 'Wrong site' });
   expect(await status()).toBe('approved');
 });
+
+test('Close cancels a request that was never installed, which frees its stock serial', async ({
+  server,
+}) => {
+  const supervisor = await server.as('supervisor');
+  const resolved = complaintId('resolved');
+  const approval = { status: 'approved', assignedSerial: 'STOCK-0001' };
+  await supervisor.command('decidePart', { ...(await request(supervisor, resolved)), ...approval });
+  const next = { ...(await request(supervisor)), ...approval };
+  expect(await outcome(supervisor, 'decidePart', next)).toBe('serial-in-use');
+
+  await supervisor.command('changeStatus', {
+    complaintId: resolved,
+    from: 'Resolved',
+    to: 'Closed',
+  });
+
+  const { partRequests, audit } = await supervisor.complaint(resolved);
+  expect(partRequests).toMatchObject([{ status: 'cancelled' }]);
+  expect(audit.slice(-2)).toMatchObject([{ action: 'cancelPartRequest' }, { toStatus: 'Closed' }]);
+  expect(await outcome(supervisor, 'decidePart', next)).toBe('applied');
+});

@@ -7,7 +7,7 @@ import { recordRef } from '../complaints/fields';
 import { id, oneOf, optional, reason, text, wholeNumber } from '../input/fields';
 import { refuse } from '../refusals';
 import { serial } from '../units/serial';
-import { isLive, partRequestLabels, type PartRequest } from './part-request';
+import { cancelRequestStep, isLive, partRequestLabels, type PartRequest } from './part-request';
 
 interface StockSerial extends RecordRef {
   assignedSerial?: string | null;
@@ -131,7 +131,6 @@ export const cancelPartRequest = complaintCommand<RecordRef & { reason: string }
     const request = requestIn(context, input);
     if (!request) return refuse('unknown-record');
     if (!isLive(request)) return refuse('request-finished');
-    const changes = [update('partRequests', request, { status: 'cancelled', note: input.reason })];
-    return [{ action: 'cancelPartRequest', detail: input.reason, changes }];
+    return [cancelRequestStep(request, input.reason)];
   },
 });

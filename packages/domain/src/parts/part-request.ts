@@ -1,3 +1,5 @@
+import { update } from '../changes/change';
+import type { Step } from '../changes/step';
 import type { Instant } from '../time/calendar';
 
 export const partRequestLabels = {
@@ -27,4 +29,9 @@ export interface PartRequest {
 /** A request that is still waiting to be decided or fitted. */
 export function isLive({ status }: PartRequest): boolean {
   return status === 'requested' || status === 'approved';
+}
+
+export function cancelRequestStep(request: PartRequest, reason: string): Step {
+  const changes = [update('partRequests', request, { status: 'cancelled', note: reason })];
+  return { action: 'cancelPartRequest', detail: reason, changes };
 }

@@ -3,6 +3,7 @@ import { insert, update, type Change } from '../changes/change';
 import type { Step } from '../changes/step';
 import type { ComplaintContext, Decision } from '../commands/command';
 import type { Complaint } from '../complaints/complaint';
+import { cancelRequestStep, isLive } from '../parts/part-request';
 import { refuse } from '../refusals';
 import { currentSignOff } from '../sign-off/sign-off';
 import { breachSteps } from '../sla/breach';
@@ -41,7 +42,17 @@ function resolve({ complaint, at, receivedAt }: ComplaintContext): Decision {
 
 function close({ complaint, at }: ComplaintContext, note?: string | null): Decision {
   const snapshot = { customer: complaint.customer, unit: complaint.unit };
-  return [{ ...moved(complaint, { status: 'Closed', closedAt: at, snapshot }), detail: note }];
+  // Nobody can change a request after Close, so a live one would hold its stock serial for ever.
+  const cancellations = complaint.partRequests
+    .filter(isLive)
+    .map((request) => ({
+      complaint,
+      ...cancelRequestStep(request, 'Not marked installed before Close'),
+    }));
+  return [
+    ...cancellations,
+    { ...moved(complaint, { status: 'Closed', closedAt: at, snapshot }), detail: note },
+  ];
 }
 
 function reopen(context: ComplaintContext, note?: string | null): Decision {
