@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sampleId } from '@fsc/dev/sample/ids';
+import { currentSignOff } from '@fsc/domain/sign-off/sign-off';
+import { currentResolution } from '@fsc/domain/work-logs/work-log';
 import { expect } from 'vitest';
 import { newPhoto, newSwap, resolving } from '../support/field-work';
 import { complaintId, newLog, newSignOff, userId } from '../support/sample';
@@ -150,4 +152,27 @@ test('a direct call, and queued work from a stranger to the job, are refused and
   expect(queued.body.outcomes).toMatchObject([{ refusal: { detail: 'Not permitted' } }]);
   const { documents } = (await supervisor.post('/api/sync', { versions: {} })).body;
   expect(documents.filter(({ key }) => key.startsWith('heldWork/'))).toEqual([]);
+});
+
+test('accepted work does not displace a later resolution or sign-off', async ({
+  server,
+  openPhone,
+}) => {
+  const [phone, desk] = await Promise.all([openPhone('technician'), openPhone('supervisor')]);
+  phone.goOffline();
+  await phone.session.submit('addWorkLog', newLog(id, 'Morning', 'resolution'));
+  await phone.session.submit('recordSignOff', await newSignOff(id, { remark: 'Morning' }));
+
+  server.advanceClock(60_000);
+  await desk.session.send('assignComplaint', handOver);
+  await desk.session.send('addWorkLog', newLog(id, 'Afternoon', 'resolution'));
+  await desk.session.send('recordSignOff', await newSignOff(id, { remark: 'Afternoon' }));
+  await phone.goOnline();
+  await desk.session.sync();
+  await desk.session.settleHeldWork('accept', allHeldOn(desk));
+
+  const complaint = desk.complaint(id);
+  expect(complaint.signOffs.map(({ remark }) => remark)).toEqual(['Afternoon', 'Morning']);
+  expect(currentSignOff(complaint).remark).toBe('Afternoon');
+  expect(currentResolution(complaint).text).toBe('Afternoon');
 });

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import type { Instant } from '../time/calendar';
 
 export const NOT_SIGNED_BY_CUSTOMER = 'Not signed by customer';
@@ -20,10 +21,11 @@ export interface SignOff {
   receivedAt: Instant;
 }
 
-/** The latest sign-off taken since the last reopen. */
+/** The latest sign-off taken since the last reopen. An earlier one may have synced after it. */
 export function currentSignOff(complaint: {
   signOffs: SignOff[];
   reopenCount: number;
 }): SignOff | undefined {
-  return complaint.signOffs.findLast(({ reopenCount }) => reopenCount === complaint.reopenCount);
+  const ofRound = complaint.signOffs.filter((each) => each.reopenCount === complaint.reopenCount);
+  return sortBy(ofRound, ['signedAt']).at(-1);
 }

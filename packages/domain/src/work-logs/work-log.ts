@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import type { Instant } from '../time/calendar';
 import { limitInWords, quantity, type TestLimit } from './limit';
 
@@ -40,14 +41,15 @@ export interface WorkLog extends TestResult {
   receivedAt: Instant;
 }
 
-/** The latest resolution written since the last reopen. */
+/** The latest resolution written since the last reopen. An earlier one may have synced after it. */
 export function currentResolution(complaint: {
   workLogs: WorkLog[];
   reopenCount: number;
 }): WorkLog | undefined {
-  return complaint.workLogs.findLast(
+  const ofRound = complaint.workLogs.filter(
     (log) => log.type === 'resolution' && log.reopenCount === complaint.reopenCount,
   );
+  return sortBy(ofRound, ['createdAt']).at(-1);
 }
 
 /** "String Voc: 412 V, expected within 5% of 400 V", or the name alone if nothing was measured. */
