@@ -5,6 +5,7 @@ import sql from 'sql-template-tag';
 import { expect } from 'vitest';
 import { complaintId, newComplaint } from '../support/sample';
 import { exported, sendFile, unitsCsv } from '../support/sheets';
+import { swapUnit } from '../support/swaps';
 import { test } from './fixtures';
 
 const awkwardNames = [
@@ -115,4 +116,18 @@ test('an export of many pages has each row once, with times by the local clock',
   );
   expect([copies.length, new Set(tickets(copies)).size]).toEqual([1500, 1500]);
   expect(copies[0].createdAt).toBe('2026-04-01 00:10');
+});
+
+test('a Closed complaint is exported with the serial and customer of its day', async ({
+  server,
+}) => {
+  const supervisor = await server.as('supervisor');
+  const { customerId } = await supervisor.complaint(complaintId('open'));
+  await swapUnit(supervisor, complaintId('open'), 'INV-20932');
+  await supervisor.command('editCustomer', { customerId, name: 'Sunita Rao' });
+
+  expect(await exported(supervisor, 'complaints', `customerId=${customerId}`)).toMatchObject([
+    { status: 'Open', serialNo: 'INV-20932', customerName: 'Sunita Rao' },
+    { status: 'Closed', serialNo: 'INV-20931', customerName: 'Sunita Joshi' },
+  ]);
 });

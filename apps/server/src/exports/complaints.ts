@@ -8,10 +8,15 @@ function nameOfUser(column: Sql): Sql {
   return sql`(select name from users where id = ${column})`;
 }
 
+/** `siteOf` for one field: a Closed complaint keeps the customer and unit of its day. */
+function ofItsDay(path: string, current: Sql): Sql {
+  return sql`coalesce(c.snapshot #>> ${path.split('.')}, ${current})`;
+}
+
 const siteColumns = {
-  customerName: sql`cu.name`,
-  phone: sql`cu.phone`,
-  address: sql`cu.address`,
+  customerName: ofItsDay('customer.name', sql`cu.name`),
+  phone: ofItsDay('customer.phone', sql`cu.phone`),
+  address: ofItsDay('customer.address', sql`cu.address`),
   region: sql`(select name from regions where id = c.region_id)`,
   model: sql`m.name`,
 };
@@ -46,7 +51,7 @@ export const complaintExporter = exporterOf(
     category: sql`c.category`,
     description: sql`c.description`,
     ...siteColumns,
-    serialNo: sql`u.serial_no`,
+    serialNo: ofItsDay('unit.serialNo', sql`u.serial_no`),
     assignee: nameOfUser(sql`c.assignee_id`),
     nextAction: sql`c.next_action`,
     createdAt: sql`c.created_at`,
