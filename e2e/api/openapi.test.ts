@@ -5,12 +5,28 @@ import { commands } from '@fsc/domain/commands/registry';
 import { Validator } from '@seriousme/openapi-schema-validator';
 import { expect } from 'vitest';
 import { httpCaller } from '../support/http';
-import { complaintId } from '../support/sample';
+import { serverWithRoutes } from '../support/routes';
 import { test } from './fixtures';
 
-test('the OpenAPI document is valid, has every command, and names only real routes', async ({
-  server,
-}) => {
+/** Only the apps call these, so they may change from release to release. */
+const internalRoutes = [
+  'GET /api/customers/{id}',
+  'GET /api/live',
+  'GET /api/map',
+  'GET /api/queues',
+  'GET /api/sites',
+  'GET /api/units/{id}',
+  'GET /api/users',
+  'GET /api/workloads',
+  'POST /api/auth/reset-password',
+  'POST /api/auth/sign-out-everywhere',
+  'POST /api/held-work/accept',
+  'POST /api/held-work/dismiss',
+  'POST /api/notifications/marks',
+  'POST /api/sync',
+];
+
+test('the OpenAPI document is valid, and has every command', async ({ server }) => {
   const { body: document } = await httpCaller(server.url).get('/api/openapi.json');
   expect(await new Validator().validate(document)).toEqual({ valid: true });
 
@@ -28,15 +44,23 @@ test('the OpenAPI document is valid, has every command, and names only real rout
       assigneeId: { anyOf: [{ type: 'null' }, { type: 'string' }] },
     },
   });
+});
 
-  const admin = await server.as('admin');
-  for (const [template, { parameters, ...operations }] of Object.entries(document.paths)) {
-    const path = template.replace('{kind}', 'parts').replace(/\{\w+\}/g, complaintId('open'));
-    for (const method of Object.keys(operations)) {
-      const { status } = await admin.call(method.toUpperCase(), path);
-      expect([200, 400, 401, 403], `${method} ${template}`).toContain(status);
-    }
-  }
+test('every route is in the OpenAPI document or internal, and it names no others', async ({
+  server,
+}) => {
+  const { app, routes } = await serverWithRoutes(server.services);
+  const { paths } = (await app.inject('/api/openapi.json')).json();
+
+  const documented = Object.entries(paths).flatMap(([path, { parameters, ...operations }]) =>
+    Object.keys(operations).map(
+      (method) => `${method.toUpperCase()} ${path.replace(/(?<=commands\/)\w+/, '{name}')}`,
+    ),
+  );
+  const registered = routes.map(({ method, url }) => `${method} ${url.replace(/:(\w+)/g, '{$1}')}`);
+  expect(new Set(registered)).toEqual(
+    new Set([...documented, ...internalRoutes, 'GET /api/openapi.json']),
+  );
 });
 
 test('the curl example in the docs works as written', async ({ server }) => {

@@ -1,15 +1,28 @@
-import { evidencePath, signaturePath, uploadPath } from '@fsc/domain/evidence/transfer';
+import {
+  evidencePath,
+  pictureSizes,
+  signaturePath,
+  uploadPath,
+} from '@fsc/domain/evidence/transfer';
 import { complaintFilters } from '@fsc/domain/search/filters';
 import { exportKinds, importKinds } from '@fsc/domain/transfers/kinds';
 import { PROGRESS_TYPE } from '@fsc/domain/transfers/options';
 import { plainOptions } from '../imports/options';
 import { reply } from './replies';
-import { answers, inPath, inQuery, json, oneOf, string } from './vocabulary';
+import { answers, inPath, inQuery, json, object, oneOf, string } from './vocabulary';
 
 const tags = ['Files'];
 const fileBody = { required: true, content: { 'application/octet-stream': {} } };
 const csv = { 'text/csv': {} };
 const importKind = inPath('kind', oneOf(importKinds));
+
+const original = answers('The bytes as they were captured', { 'image/*': {}, 'video/*': {} });
+
+function picture(operationId: string, longestSide: number): object {
+  const summary = `Get a copy of a photo, up to ${longestSide} px`;
+  const responses = answers('An upright JPEG with no metadata', { 'image/jpeg': {} });
+  return { get: { operationId, tags, summary, parameters: [inPath('id')], responses } };
+}
 
 export const filePaths = {
   '/api/imports/{kind}': {
@@ -65,7 +78,26 @@ export const filePaths = {
       tags,
       summary: 'Download a photo or video',
       parameters: [inPath('id')],
-      responses: answers('The bytes as they were captured', { 'image/*': {}, 'video/*': {} }),
+      responses: original,
+    },
+  },
+  [evidencePath('{id}', 'report')]: picture('getReportPicture', pictureSizes.report),
+  [evidencePath('{id}', 'thumbnail')]: picture('getThumbnail', pictureSizes.thumbnail),
+  [evidencePath('{id}', 'link')]: {
+    parameters: [inPath('id')],
+    post: {
+      operationId: 'createEvidenceLink',
+      tags,
+      summary: 'Get an address for a player that cannot send a header',
+      responses: answers('A path that works for 10 minutes', json(object({ path: string }))),
+    },
+    get: {
+      operationId: 'followEvidenceLink',
+      tags,
+      summary: 'Download a photo or video by its link',
+      security: [],
+      parameters: [{ name: 'token', in: 'query', required: true, schema: string }],
+      responses: original,
     },
   },
   [signaturePath('{id}')]: {

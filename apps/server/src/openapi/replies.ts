@@ -1,6 +1,8 @@
 import { roles } from '@fsc/domain/accounts/user';
 import type { Table } from '@fsc/domain/changes/tables';
+import { claimStatuses } from '@fsc/domain/claims/claim';
 import { categories, priorities, statuses } from '@fsc/domain/complaints/complaint';
+import type { Dashboard } from '@fsc/domain/dashboard/dashboard';
 import type { ImportReport } from '@fsc/domain/transfers/report';
 import { mapValues } from 'es-toolkit';
 import { columns } from '../database/columns';
@@ -44,6 +46,22 @@ const importReport: Record<keyof ImportReport, JsonSchema> = {
   passwords: arrayOf(object({ username: string, name: string, password: string })),
 };
 
+const split = object({ met: integer, missed: integer });
+const flow = { from: string, to: string, opened: integer, resolved: integer };
+
+const dashboard: Record<keyof Dashboard, JsonSchema> = {
+  ...flow,
+  regionId: uuid,
+  trend: arrayOf(object(flow)),
+  backlog: arrayOf(
+    object({ label: string, createdFrom: string, createdTo: string, count: integer }),
+  ),
+  sla: split,
+  firstTimeFix: split,
+  medianHoursToResolve: orNull({ type: 'number' }),
+  models: arrayOf(object({ modelId: uuid, name: string, complaints: integer, units: integer })),
+};
+
 export const replies = {
   Problem: object({
     code: { ...string, description: 'Stable: branch on this' },
@@ -82,6 +100,18 @@ export const replies = {
   }),
   Upload: object({ ticket: string, offset: integer, done: boolean }),
   ImportReport: object(importReport),
+  Claim: record('claims', {
+    status: oneOf(claimStatuses),
+    complaintId: uuid,
+    ticketNo: string,
+    customerName: string,
+    manufacturer: string,
+    modelName: string,
+    oldSerial: string,
+    newSerial: string,
+    swappedAt: time,
+  }),
+  Dashboard: object(dashboard),
 };
 
 export function reply(name: keyof typeof replies): JsonSchema {

@@ -3,6 +3,7 @@ import type Joi from 'joi';
 
 export interface JsonSchema {
   properties?: Record<string, JsonSchema>;
+  required?: string[];
   anyOf?: JsonSchema[];
   [keyword: string]: unknown;
 }
@@ -59,8 +60,13 @@ export function inPath(name: string, schema: JsonSchema = uuid): object {
 }
 
 export function inQuery(schema: Joi.Schema): object[] {
-  const { properties = {} } = jsonSchemaOf(schema);
-  return Object.entries(properties).map(([name, field]) => ({ name, in: 'query', schema: field }));
+  const { properties = {}, required = [] } = jsonSchemaOf(schema);
+  return Object.entries(properties).map(([name, field]) => ({
+    name,
+    in: 'query',
+    required: required.includes(name),
+    schema: field,
+  }));
 }
 
 /** A success, and the refusal that any call can get. */
