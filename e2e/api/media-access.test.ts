@@ -113,3 +113,12 @@ test('an uploader who has lost the complaint can finish, but no longer look', as
   expect((await technician.get(upload.path())).status).toBe(403);
   expect((await anyone.get(link)).status).toBe(403);
 });
+
+test('an id in upper case, as uuidgen prints it, names the same item in every address', async ({
+  server,
+}) => {
+  const { begin, servedHashOf } = await setUp(server);
+  const upload = await begin(await makePhoto(), { id: crypto.randomUUID().toUpperCase() });
+  expect((await upload.put()).body.done).toBe(true);
+  expect(await servedHashOf(upload)).toBe(upload.item.sha256);
+});

@@ -55,6 +55,7 @@ export const commandRows: Row[] = [
 
   ['editCustomer', [...workers, 'admin'], { customerId, complaintId: job, name: 'Renamed' }],
   ['editCustomer', managers, { customerId, name: 'Renamed' }],
+  ['editCustomer', [], { customerId, complaintId: id, name: 'Renamed' }],
   ['editUnit', managers, { unitId, serialNo: 'INV-31880' }],
 
   ['moveCustomer', admins, { customerId, regionId: scene.pune }],

@@ -1,3 +1,4 @@
+import { isAdmin } from '@fsc/domain/access/permissions';
 import { scopeOf } from '@fsc/domain/access/scope';
 import type { Person } from '@fsc/domain/accounts/user';
 import sql, { join, type Sql } from 'sql-template-tag';
@@ -31,4 +32,9 @@ export function readableBy(person: Person): Sql {
  */
 export function unionReadableBy(person: Person, select: (readable: Sql) => Sql): Sql {
   return join(conditionsFor(person).map(select), ') union all (', '(', ')');
+}
+
+/** `mayServe` as a condition on `customers cu`. */
+export function servedBy(person: Person): Sql {
+  return isAdmin(person) ? sql`true` : sql`cu.region_id = ${person.regionId}`;
 }

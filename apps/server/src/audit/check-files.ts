@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { pipeline } from 'node:stream/promises';
 import type { ComplaintFile } from '@fsc/domain/complaints/document';
+import { errorCodeOf } from '../media/error-code';
 import type { MediaStore } from '../media/store';
 
 interface StoredFile {
@@ -29,8 +30,7 @@ async function faultIn(media: MediaStore, { key, sha256 }: StoredFile): Promise<
     await pipeline(media.read(key), hash);
     return hash.digest('hex') === sha256 ? null : 'was altered';
   } catch (error) {
-    const isGone = error instanceof Error && 'code' in error && error.code === 'ENOENT';
-    return isGone ? 'is missing' : `cannot be read (${String(error)})`;
+    return errorCodeOf(error) === 'ENOENT' ? 'is missing' : `cannot be read (${String(error)})`;
   }
 }
 

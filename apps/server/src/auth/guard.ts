@@ -1,6 +1,6 @@
 import type { SignedInUser } from '@fsc/domain/accounts/user';
 import { RefusalError } from '@fsc/domain/refusals';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Services } from '../services';
 import { API, authenticate, obstacleOf } from './accounts';
 import type { Claims } from './tokens';
@@ -19,6 +19,10 @@ declare module 'fastify' {
   }
 }
 
+export function bearerTokenOf({ headers }: FastifyRequest): string {
+  return headers.authorization?.replace(/^Bearer +/i, '') ?? '';
+}
+
 export function requireAccounts(app: FastifyInstance, services: Services): void {
   app.decorateRequest('user');
   app.decorateRequest('claims');
@@ -28,8 +32,7 @@ export function requireAccounts(app: FastifyInstance, services: Services): void 
     const { access } = request.routeOptions.config;
     if (access === 'public') return;
 
-    const token = request.headers.authorization?.replace(/^Bearer +/i, '') ?? '';
-    const { user, claims } = await authenticate(services, token, API);
+    const { user, claims } = await authenticate(services, bearerTokenOf(request), API);
     const obstacle = access === 'any-account' ? undefined : obstacleOf(user);
     if (obstacle) throw new RefusalError(obstacle);
 

@@ -6,9 +6,8 @@ import {
   type ClaimFilters,
   type ClaimPage,
 } from '@fsc/domain/claims/queue';
-import { isId } from '@fsc/domain/input/fields';
-import { RefusalError } from '@fsc/domain/refusals';
 import sql, { empty } from 'sql-template-tag';
+import { idInPath, notPermitted } from '../access/id-in-path';
 import { readableBy } from '../access/scope-sql';
 import type { Queryable } from '../database/database';
 
@@ -72,12 +71,9 @@ export function countClaims(db: Queryable, reader: Person): Promise<ClaimCount[]
   );
 }
 
-/** A claim that is missing and one that is forbidden look the same. */
 export async function requireClaim(db: Queryable, reader: Person, id: string): Promise<ClaimCard> {
-  if (!isId(id)) throw new RefusalError('not-permitted');
   const [claim] = await db.rows<ClaimCard>(sql`
     select ${cardFields} from ${swapsWithClaims}
-    where r.id = ${id} and ${isClaimable} and ${readableBy(reader)}`);
-  if (!claim) throw new RefusalError('not-permitted');
-  return claim;
+    where r.id = ${idInPath(id)} and ${isClaimable} and ${readableBy(reader)}`);
+  return claim ?? notPermitted();
 }

@@ -1,8 +1,8 @@
-import { isAdmin } from '@fsc/domain/access/permissions';
 import { columnsOf } from '@fsc/domain/transfers/columns';
 import type { ImportKind } from '@fsc/domain/transfers/kinds';
 import { mapValues } from 'es-toolkit';
 import sql from 'sql-template-tag';
+import { servedBy } from '../access/scope-sql';
 import { unitsWithCustomers } from '../sites/site-sql';
 import { onePage, type Exporter } from './exporter';
 
@@ -26,7 +26,7 @@ const pages: Record<ImportKind, Exporter['page']> = {
     from ${unitsWithCustomers}
     join models m on m.id = u.model_id
     join regions r on r.id = cu.region_id
-    where u.serial_no > ${after} and (${isAdmin(reader)} or cu.region_id = ${reader.regionId})
+    where u.serial_no > ${after} and ${servedBy(reader)}
     order by u.serial_no ${onePage}`,
 };
 

@@ -1,11 +1,9 @@
-import { isAdmin } from '@fsc/domain/access/permissions';
 import type { Person } from '@fsc/domain/accounts/user';
 import type { ServiceHistory } from '@fsc/domain/history/service-history';
-import { isId } from '@fsc/domain/input/fields';
-import { RefusalError } from '@fsc/domain/refusals';
 import type { FastifyInstance } from 'fastify';
 import sql, { type Sql } from 'sql-template-tag';
-import { readableBy } from '../access/scope-sql';
+import { idInPath, notPermitted } from '../access/id-in-path';
+import { readableBy, servedBy } from '../access/scope-sql';
 import { historyEntryFields } from '../complaints/document-sql';
 import { fieldsOf, jsonArray, recordJson } from '../database/json';
 import type { Services } from '../services';
@@ -23,7 +21,7 @@ const subjects = {
 
 /** Outside the region that they serve, people see only the units of complaints that they can read. */
 function selectHistory(reader: Person, subject: Subject): Sql {
-  const served = isAdmin(reader) ? sql`true` : sql`cu.region_id = ${reader.regionId}`;
+  const served = servedBy(reader);
   const readsOne = (which: Sql): Sql =>
     sql`exists (select from complaints c where ${which} and ${readableBy(reader)})`;
 
@@ -46,11 +44,9 @@ function selectHistory(reader: Person, subject: Subject): Sql {
 export function historyRoutes(app: FastifyInstance, { db }: Services): void {
   for (const [kind, subjectOf] of Object.entries(subjects)) {
     app.get<{ Params: { id: string } }>(`/api/${kind}/:id`, async ({ params, user }) => {
-      const id = params.id.toLowerCase();
-      if (!isId(id)) throw new RefusalError('not-permitted');
-      const [history] = await db.rows<ServiceHistory>(selectHistory(user, subjectOf(id)));
-      if (!history) throw new RefusalError('not-permitted');
-      return history;
+      const subject = subjectOf(idInPath(params.id));
+      const [history] = await db.rows<ServiceHistory>(selectHistory(user, subject));
+      return history ?? notPermitted();
     });
   }
 }

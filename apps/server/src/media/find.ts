@@ -2,24 +2,15 @@ import type { Person } from '@fsc/domain/accounts/user';
 import type { RecordRef } from '@fsc/domain/commands/command';
 import type { Evidence } from '@fsc/domain/evidence/evidence';
 import { evidenceFrom, type EvidenceCommand } from '@fsc/domain/evidence/new-evidence';
-import { isId } from '@fsc/domain/input/fields';
 import { RefusalError } from '@fsc/domain/refusals';
 import sql, { type Sql } from 'sql-template-tag';
+import { idInPath, notPermitted } from '../access/id-in-path';
 import { readableBy } from '../access/scope-sql';
 import { valueOf, type Queryable } from '../database/database';
 import { fieldsOf } from '../database/json';
 import { heldWorkReadableBy } from '../held-work/documents';
 import type { Services } from '../services';
 import { stagedBytes, stagedKey } from './staging';
-
-/** A record that is missing and one that is forbidden look the same. */
-function notPermitted(): never {
-  throw new RefusalError('not-permitted');
-}
-
-function checked(id: string): string {
-  return isId(id) ? id : notPermitted();
-}
 
 /** `which` is a condition on `evidence e` and its `complaints c`. */
 export function listEvidence(db: Queryable, which: Sql): Promise<Evidence[]> {
@@ -31,7 +22,7 @@ export function listEvidence(db: Queryable, which: Sql): Promise<Evidence[]> {
 async function findHeld(db: Queryable, id: string, which: Sql): Promise<Evidence | undefined> {
   const [work] = await db.rows<EvidenceCommand>(sql`
     select ${fieldsOf('heldWork', 'h')} from held_work h join complaints c on c.id = h.complaint_id
-    where h.state <> 'accepted' and h.name = 'addEvidence' and h.input ->> 'id' = ${id} and ${which}
+    where h.state <> 'accepted' and h.name = 'addEvidence' and h.input ->> 'id' = ${idInPath(id)} and ${which}
     order by h.position`);
   return work && evidenceFrom(work);
 }
@@ -43,7 +34,7 @@ export async function findReceived(
   id: string,
 ): Promise<Evidence> {
   const { db, media } = services;
-  const [item] = await listEvidence(db, sql`e.id = ${checked(id)} and ${readableBy(reader)}`);
+  const [item] = await listEvidence(db, sql`e.id = ${idInPath(id)} and ${readableBy(reader)}`);
   if (item?.uploadState === 'done') return item;
   if (item) throw new RefusalError(`${item.kind}-not-received`);
 
@@ -56,12 +47,12 @@ export async function findReceived(
 export async function findSignatureKey(db: Queryable, reader: Person, id: string): Promise<string> {
   const query = sql`
     select s.signature_key as value from sign_offs s join complaints c on c.id = s.complaint_id
-    where s.id = ${checked(id)} and ${readableBy(reader)}`;
+    where s.id = ${idInPath(id)} and ${readableBy(reader)}`;
   return (await valueOf<string>(db, query)) ?? notPermitted();
 }
 
 async function wasDeleted(db: Queryable, uploader: Person, ref: RecordRef): Promise<boolean> {
-  const change = { id: ref.id, before: { uploaderId: uploader.id } };
+  const change = { id: idInPath(ref.id), before: { uploaderId: uploader.id } };
   const events = await db.rows(sql`
     select from audit_events
     where complaint_id = ${ref.complaintId} and action = 'deleteEvidence'
@@ -75,8 +66,8 @@ export async function findUpload(
   uploader: Person,
   ref: RecordRef,
 ): Promise<Evidence> {
-  const inComplaint = sql`c.id = ${checked(ref.complaintId)}`;
-  const added = sql`${inComplaint} and e.id = ${checked(ref.id)} and e.uploader_id = ${uploader.id}`;
+  const inComplaint = sql`c.id = ${idInPath(ref.complaintId)}`;
+  const added = sql`${inComplaint} and e.id = ${idInPath(ref.id)} and e.uploader_id = ${uploader.id}`;
   const findAdded = async (): Promise<Evidence | undefined> => (await listEvidence(db, added))[0];
 
   // The second look finds held work that was accepted in between.

@@ -5,7 +5,9 @@ import { uploadPath, type UploadGrant, type UploadProgress } from '@fsc/domain/e
 import { RefusalError } from '@fsc/domain/refusals';
 import { MINUTE_MS } from '@fsc/domain/time/calendar';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { bearerTokenOf } from '../auth/guard';
 import type { Services } from '../services';
+import { errorCodeOf } from './error-code';
 import { findUpload } from './find';
 import { holderOf, issuePass } from './passes';
 import { receivePiece, resumeUpload } from './receive';
@@ -27,7 +29,7 @@ function pieceIn({ headers, raw }: FastifyRequest, { sizeBytes }: Evidence): Pie
 }
 
 function codeOf(error: unknown): unknown {
-  return error instanceof Error && 'code' in error ? error.code : undefined;
+  return errorCodeOf(error);
 }
 
 function explained(error: unknown): unknown {
@@ -71,8 +73,8 @@ export function uploadRoutes(app: FastifyInstance, services: Services): void {
   });
 
   app.put<{ Params: RecordRef }>(PATH, { config: { access: 'public' } }, async (request) => {
-    const { headers, params, raw } = request;
-    const ticket = headers.authorization?.replace(/^Bearer +/i, '') ?? '';
+    const { params, raw } = request;
+    const ticket = bearerTokenOf(request);
     const uploader = await holderOf(services, ticket, { kind: 'ticket', evidenceId: params.id });
 
     // A phone that loses its signal never closes its connection.

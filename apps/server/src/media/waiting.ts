@@ -1,6 +1,6 @@
 import { readdir, rm, rmdir, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { HOUR_MS } from '@fsc/domain/time/calendar';
+import { DAY_MS } from '@fsc/domain/time/calendar';
 import { noop } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type { Services } from '../services';
@@ -8,7 +8,7 @@ import { listEvidence } from './find';
 import { resumeUpload } from './receive';
 import { STAGING_FOLDER } from './staging';
 
-const ABANDONED_AFTER_MS = 30 * 24 * HOUR_MS;
+const ABANDONED_AFTER_MS = 30 * DAY_MS;
 
 /**
  * Marks done the items whose bytes were verified before their record existed, as those of held work

@@ -1,4 +1,3 @@
-import { isAdmin } from '@fsc/domain/access/permissions';
 import type { Person } from '@fsc/domain/accounts/user';
 import { parse } from '@fsc/domain/input/validate';
 import { fold } from '@fsc/domain/search/fold';
@@ -6,6 +5,7 @@ import { SITES_PER_SEARCH, siteQuery, type SiteMatch } from '@fsc/domain/search/
 import { termOf } from '@fsc/domain/search/term';
 import type { FastifyInstance } from 'fastify';
 import sql, { join, type Sql } from 'sql-template-tag';
+import { servedBy } from '../access/scope-sql';
 import { contains, holdsTerm } from '../search/term-sql';
 import type { Services } from '../services';
 import { siteFields, unitsWithCustomers } from './site-sql';
@@ -20,7 +20,6 @@ function selectMatches(user: Person, query: string): Sql {
   const term = termOf(query);
   const whole = fold(query);
   const eachWordIn = (text: Sql): Sql[] => term.words.map((word) => contains(text, word));
-  const served = isAdmin(user) ? sql`true` : sql`cu.region_id = ${user.regionId}`;
 
   const isWholeSerial = sql`(u.serials_folded like ${whole} or u.serials_folded like ${`% ${whole}`})`;
   const isWholeName = sql`cu.name_folded like ${whole}`;
@@ -33,7 +32,7 @@ function selectMatches(user: Person, query: string): Sql {
   ].map(
     (indexed) => sql`(
       select u.id from ${unitsWithCustomers}
-      where ${served} and ${indexed} and ${holdsTerm(siteText, term)} limit ${SITES_PER_SEARCH})`,
+      where ${servedBy(user)} and ${indexed} and ${holdsTerm(siteText, term)} limit ${SITES_PER_SEARCH})`,
   );
 
   return sql`

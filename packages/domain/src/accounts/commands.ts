@@ -2,15 +2,16 @@ import Joi from 'joi';
 import { isAdmin } from '../access/permissions';
 import { insert, update } from '../changes/change';
 import { command } from '../commands/command';
-import { id, oneOf, optional, text } from '../input/fields';
+import { id, optional, text } from '../input/fields';
 import { refuse } from '../refusals';
 import { username } from './credentials';
-import { lacksRegion, roles, type Person, type User } from './user';
+import { roleField } from './fields';
+import { lacksRegion, type Person, type User } from './user';
 
 const profileFields = {
   id: id().required(),
   name: text('Name', 100),
-  role: optional(oneOf('Role must be technician, supervisor or admin', roles)),
+  role: optional(roleField),
   regionId: optional(id(refuse('unknown-region').detail)),
 };
 

@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import { isAdmin, mayManage } from '../access/permissions';
+import { mayRead } from '../access/scope';
 import { update } from '../changes/change';
 import { command } from '../commands/command';
 import { handToRegion } from '../complaints/assignment';
@@ -24,12 +25,10 @@ export const editCustomer = command<CustomerEdits>({
     .custom(wholePin),
   complaintIdOf: (input) => input.complaintId ?? null,
   needs: (input, complaint) => ({ site: complaint?.unitId, customer: input.customerId }),
-  allow(context) {
-    const customer = context.customer ?? context.site?.customer;
-    if (!customer) return false;
-    return (
-      mayManage(context.actor, customer) || worksForCustomerOf(context.actor, context.complaint)
-    );
+  allow({ actor, complaint, site, customer = site?.customer }, { complaintId }) {
+    const citesUnreadable = complaintId && !(complaint && mayRead(actor, complaint));
+    if (!customer || citesUnreadable) return false;
+    return mayManage(actor, customer) || worksForCustomerOf(actor, complaint);
   },
   decide({ site, customer = site?.customer }, { name, phone, address, lat, lng }) {
     if (!customer) return refuse('not-permitted');

@@ -18,7 +18,7 @@ export const contactFields = {
 export const wholePin: Joi.CustomValidator<Partial<Pin>> = (customer, helpers) =>
   (typeof customer.lat === 'number') === (typeof customer.lng === 'number')
     ? customer
-    : helpers.message({ custom: 'Give both latitude and longitude, or neither' });
+    : helpers.message({ custom: refuse('half-a-pin').detail });
 
 export const newCustomer = Joi.object<NewCustomer>({
   ...contactFields,

@@ -1,5 +1,6 @@
 import { deviceTimeWords, warrantyByDeviceTime } from '../audit/device-time';
 import { isStanding } from '../replacements/replacement';
+import { warrantyLabel } from '../replacements/verdict';
 import { NO_GPS, type Visit } from '../visits/visit';
 import { readingOf, workLogLabels } from '../work-logs/work-log';
 import { aside, flag, listing, typed } from './blocks';
@@ -15,7 +16,7 @@ export function visitsSection(source: ReportSource): Content {
     if (!visit.checkInAt) return [];
     const row = [
       [when(source, visit.checkInAt), aside(placeOf(visit))],
-      visit.checkOutAt ? when(source, visit.checkOutAt) : 'Still on site',
+      visit.checkOutAt ? when(source, visit.checkOutAt) : 'Not checked out',
       typed(who(source, visit.technicianId)),
       typed(visit.outcome),
     ];
@@ -65,7 +66,7 @@ export function swapsSection(source: ReportSource): Content {
     return [
       swap.oldSerial,
       swap.newSerial,
-      [swap.underWarranty ? 'Under warranty' : 'Not under warranty', aside(proviso)],
+      [warrantyLabel(swap), aside(proviso)],
       when(source, swap.createdAt),
     ];
   });

@@ -5,14 +5,14 @@ import { insert } from '@fsc/domain/changes/change';
 import type Joi from 'joi';
 import type { Queryable } from '../../database/database';
 import { keyOf } from '../cells';
-import { allOf, revise, type Importer } from './importer';
+import { allRowsOf, revise, type Importer } from './importer';
 
 function withoutId<Row>(schema: Joi.ObjectSchema<Row>): Joi.ObjectSchema<Row> {
   return schema.fork('id', (id) => id.optional());
 }
 
 export async function modelImporter(tx: Queryable): Promise<Importer<Omit<ProductModel, 'id'>>> {
-  const models = await allOf(tx, 'models');
+  const models = await allRowsOf(tx, 'models');
   const byName = new Map(models.map((model) => [keyOf(model.name), model]));
 
   return {
@@ -30,7 +30,7 @@ export async function modelImporter(tx: Queryable): Promise<Importer<Omit<Produc
 }
 
 export async function partImporter(tx: Queryable): Promise<Importer<Omit<Part, 'id'>>> {
-  const parts = await allOf(tx, 'parts');
+  const parts = await allRowsOf(tx, 'parts');
   const byCode = new Map(parts.map((part) => [keyOf(part.code), part]));
 
   return {

@@ -39,7 +39,7 @@ interface Named {
   name: string;
 }
 
-export function allOf<Name extends Table>(tx: Queryable, table: Name): Promise<Rows[Name][]> {
+export function allRowsOf<Name extends Table>(tx: Queryable, table: Name): Promise<Rows[Name][]> {
   return tx.rows(sql`select ${fieldsOf(table, 'r')} from ${raw(sqlName(table))} r`);
 }
 

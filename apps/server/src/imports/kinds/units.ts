@@ -12,7 +12,14 @@ import Joi from 'joi';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../database/database';
 import { selectSites } from '../../sites/site-sql';
-import { allOf, nameOfOne, nameOfRegion, revise, type Importer, type RowPlan } from './importer';
+import {
+  allRowsOf,
+  nameOfOne,
+  nameOfRegion,
+  revise,
+  type Importer,
+  type RowPlan,
+} from './importer';
 import { createOwners, isRecognisable, type OwnerCells, type Owners } from './owners';
 
 interface UnitRow extends OwnerCells {
@@ -98,7 +105,7 @@ function planUnit(owners: Owners, row: UnitRow, use: SerialUse | undefined): Row
 }
 
 export async function unitImporter(tx: Queryable, now: Instant): Promise<Importer<UnitRow>> {
-  const [models, regions] = await Promise.all([allOf(tx, 'models'), allOf(tx, 'regions')]);
+  const [models, regions] = await Promise.all([allRowsOf(tx, 'models'), allRowsOf(tx, 'regions')]);
   const owners = createOwners(tx, now);
   let uses = new Map<string, SerialUse>();
 

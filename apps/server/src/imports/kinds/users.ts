@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { isAdmin } from '@fsc/domain/access/permissions';
 import { createUser } from '@fsc/domain/accounts/commands';
-import { lacksRegion, roles, type Role, type User } from '@fsc/domain/accounts/user';
+import { roleField } from '@fsc/domain/accounts/fields';
+import { lacksRegion, type Role, type User } from '@fsc/domain/accounts/user';
 import type { Region } from '@fsc/domain/catalogues/records';
 import { insert } from '@fsc/domain/changes/change';
-import { oneOf } from '@fsc/domain/input/fields';
 import { refuse, type Refusal } from '@fsc/domain/refusals';
 import Joi from 'joi';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../../database/database';
 import { keyOf } from '../cells';
-import { allOf, nameOfRegion, revise, type Importer, type RowPlan } from './importer';
+import { allRowsOf, nameOfRegion, revise, type Importer, type RowPlan } from './importer';
 
 interface UserRow {
   username: string;
@@ -19,7 +19,7 @@ interface UserRow {
   region?: Region;
 }
 
-const roleName = oneOf('Role must be technician, supervisor or admin', roles)
+const roleName = roleField
   .normalize('NFKC')
   .lowercase()
   .replace(/\.$/, '')
@@ -29,7 +29,7 @@ const roleName = oneOf('Role must be technician, supervisor or admin', roles)
 export async function userImporter(tx: Queryable): Promise<Importer<UserRow>> {
   // As editing a user does, so that two changes at once cannot remove the last admin between them.
   await tx.rows(sql`select pg_advisory_xact_lock(hashtextextended('admins', 0))`);
-  const [users, regions] = await Promise.all([allOf(tx, 'users'), allOf(tx, 'regions')]);
+  const [users, regions] = await Promise.all([allRowsOf(tx, 'users'), allRowsOf(tx, 'regions')]);
   const byUsername = new Map(users.map((user) => [keyOf(user.externalId), user]));
   const adminIds = new Set(users.filter(isAdmin).map(({ id }) => id));
   const newUsers: User[] = [];
