@@ -1,9 +1,9 @@
 import { appendFile, readFile, rm } from 'node:fs/promises';
 import { sampleId } from '@fsc/dev/sample/ids';
 import { expect } from 'vitest';
+import { swapUnit } from '../support/field-work';
 import { unpack } from '../support/pack';
 import { complaintId } from '../support/sample';
-import { swapUnit } from '../support/swaps';
 import { test } from './fixtures';
 
 const closed = complaintId('closedWithSwap');

@@ -3,9 +3,9 @@ import { exportKinds, importKinds } from '@fsc/domain/transfers/kinds';
 import { range } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { expect } from 'vitest';
+import { swapUnit } from '../support/field-work';
 import { complaintId, newComplaint } from '../support/sample';
 import { exported, sendFile, unitsCsv } from '../support/sheets';
-import { swapUnit } from '../support/swaps';
 import { test } from './fixtures';
 
 const awkwardNames = [

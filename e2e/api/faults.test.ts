@@ -7,9 +7,9 @@ import { expect, onTestFinished, vi } from 'vitest';
 import { httpCaller, signInOverHttp } from '../support/http';
 import { openLiveSocket } from '../support/live-socket';
 import { complaintLock, holdLock, writeLock } from '../support/locks';
+import { addressOf, openRelay } from '../support/relay';
 import { complaintId, newLog, userId } from '../support/sample';
 import { startProcess } from '../support/server-process';
-import { startProxy } from '../support/tcp-proxy';
 import { test } from './fixtures';
 
 const id = complaintId('open');
@@ -23,9 +23,10 @@ async function withSecondServer({ services: first }, parameters, work) {
     port: port ?? process.env.PGPORT ?? 5432,
   };
   const isUnixSocket = target.host.startsWith('/');
-  const proxy = await startProxy(
+  const proxy = await openRelay(
     isUnixSocket ? { path: `${target.host}/.s.PGSQL.${target.port}` } : target,
   );
+  onTestFinished(proxy.close);
 
   const address = new URL(first.settings.databaseUrl);
   for (const [name, value] of Object.entries({
@@ -48,8 +49,9 @@ async function withSecondServer({ services: first }, parameters, work) {
 }
 
 async function proxyTo(serverUrl) {
-  const proxy = await startProxy({ host: '127.0.0.1', port: Number(new URL(serverUrl).port) });
-  return { ...proxy, url: `http://127.0.0.1:${proxy.port}` };
+  const proxy = await openRelay(addressOf(serverUrl));
+  onTestFinished(proxy.close);
+  return proxy;
 }
 
 test('a server that is killed mid-command saves each command once, and a stopped one finishes first', async ({

@@ -5,7 +5,7 @@ import { test as base } from 'vitest';
 import { startServer, type TestServer } from '../support/server';
 
 /** The real client on a stand-in platform. Pass the same platform again to relaunch the app. */
-export async function launchApp(platform: StandInPlatform, username?: Username) {
+async function launchApp(platform: StandInPlatform, username?: Username) {
   const client = await openClient(platform);
   const { get } = client.store;
   if (username) {

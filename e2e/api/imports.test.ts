@@ -2,11 +2,11 @@ import { sampleId } from '@fsc/dev/sample/ids';
 import { range } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { expect } from 'vitest';
+import { swapUnit } from '../support/field-work';
 import { signInOverHttp } from '../support/http';
 import { complaintId, userId } from '../support/sample';
 import type { TestServer } from '../support/server';
 import { exported, sendFile, unitsCsv } from '../support/sheets';
-import { swapUnit } from '../support/swaps';
 import { test } from './fixtures';
 
 function importEvents({ services }: TestServer) {

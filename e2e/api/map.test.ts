@@ -1,6 +1,6 @@
 import { sampleId } from '@fsc/dev/sample/ids';
 import { expect } from 'vitest';
-import { addJobsAroundPune } from '../support/many-jobs';
+import { addJobsAroundPune } from '../support/copies';
 import { complaintId } from '../support/sample';
 import { test } from './fixtures';
 

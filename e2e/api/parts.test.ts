@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { sampleId } from '@fsc/dev/sample/ids';
 import { expect } from 'vitest';
+import { swapUnit } from '../support/field-work';
 import { complaintId, userId } from '../support/sample';
-import { swapUnit } from '../support/swaps';
 import { test } from './fixtures';
 
 const job = complaintId('inProgress');

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, DAY_MS, dayOf } from '@fsc/domain/time/calendar';
 import { expect } from 'vitest';
-import { newPhoto, newSwap } from '../support/field-work';
+import { newPhoto, newSwap, swapUnit } from '../support/field-work';
 import { complaintId } from '../support/sample';
-import { swapUnit } from '../support/swaps';
 import { test } from './fixtures';
 
 const job = complaintId('inProgress');

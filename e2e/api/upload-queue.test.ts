@@ -4,8 +4,8 @@ import { HOUR_MS, MINUTE_MS } from '@fsc/domain/time/calendar';
 import { expect } from 'vitest';
 import { forkServer } from '../support/killable-server';
 import { makePhoto, makeVideo, MEGABYTE } from '../support/media-files';
+import { addressOf, openRelay } from '../support/relay';
 import { newLog, userId } from '../support/sample';
-import { openWeakLink } from '../support/weak-link';
 import { test } from './fixtures';
 import { capture, expectReceived, filesOn, jobId, uploadsOn, watchPuts } from './media-phone';
 
@@ -16,7 +16,7 @@ test('a video goes on by itself through two cuts and an expired ticket', async (
   openPhone,
   onTestFinished,
 }) => {
-  const link = await openWeakLink(server.url);
+  const link = await openRelay(addressOf(server.url));
   onTestFinished(link.close);
   const phone = await openPhone('technician', standInPlatform(link.url));
   const video = await makeVideo({ sizeBytes: 12 * MEGABYTE });
@@ -36,12 +36,12 @@ test('an upload whose server is killed goes on at another server', async ({
   onTestFinished,
 }) => {
   const doomed = await forkServer(server.environment);
-  const link = await openWeakLink(doomed.url);
+  const link = await openRelay(addressOf(doomed.url));
   onTestFinished(() => doomed.kill().then(link.close));
   const phone = await openPhone('technician', standInPlatform(link.url));
   const video = await makeVideo({ sizeBytes: 8 * MEGABYTE });
   link.after(6 * MEGABYTE, () => {
-    link.serverUrl = server.url;
+    link.target = addressOf(server.url);
     return doomed.kill();
   });
 

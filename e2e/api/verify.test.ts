@@ -10,10 +10,9 @@ import { verifyComplaints } from '@fsc/server/audit/verify';
 import { runJobs } from '@fsc/server/jobs/schedule';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { expect } from 'vitest';
-import { newPhoto } from '../support/field-work';
+import { newPhoto, swapUnit } from '../support/field-work';
 import { complaintId, newLog } from '../support/sample';
 import type { TestServer } from '../support/server';
-import { swapUnit } from '../support/swaps';
 import { test } from './fixtures';
 
 const id = complaintId('closedWithSwap');

@@ -34,21 +34,23 @@ export function runScript(shell: Shell, script: keyof typeof entries, ...args: s
 /** Starts the entry point of `npm start`, and waits until it listens. */
 export async function startProduction(shell: Shell) {
   const child = spawn(...invocation(shell, 'start', []));
-  const exited = once(child, 'exit');
+  const exited = once(child, 'close');
   child.stderr.pipe(process.stderr);
+  let output = '';
 
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
+      output += `${line}\n`;
       const address = /listening at (http:[^"]+)/.exec(line)?.[1];
       if (address) resolve(address);
     });
     child.once('exit', () => reject(new Error('The server stopped before it listened')));
   });
 
-  async function stop() {
-    child.kill();
-    const [code] = await exited;
-    return code;
+  async function stop(signal: NodeJS.Signals = 'SIGTERM') {
+    child.kill(signal);
+    const [exitCode] = await exited;
+    return { exitCode, output };
   }
   return { url, pid: child.pid, stop };
 }
