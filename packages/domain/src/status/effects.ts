@@ -43,12 +43,10 @@ function resolve({ complaint, at, receivedAt }: ComplaintContext): Decision {
 function close({ complaint, at }: ComplaintContext, note?: string | null): Decision {
   const snapshot = { customer: complaint.customer, unit: complaint.unit };
   // Nobody can change a request after Close, so a live one would hold its stock serial for ever.
-  const cancellations = complaint.partRequests
-    .filter(isLive)
-    .map((request) => ({
-      complaint,
-      ...cancelRequestStep(request, 'Not marked installed before Close'),
-    }));
+  const cancellations = complaint.partRequests.filter(isLive).map((request) => ({
+    complaint,
+    ...cancelRequestStep(request, 'Not marked installed before Close'),
+  }));
   return [
     ...cancellations,
     { ...moved(complaint, { status: 'Closed', closedAt: at, snapshot }), detail: note },
