@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { complaintId, userId } from '../support/sample';
+import { newPhoto } from '../support/field-work';
+import { complaintId, newLog, userId } from '../support/sample';
 import { button, expectAllSent, field, openTab, syncLine, tap, text } from './actions';
 import { DESK, test } from './fixtures';
 import { goOffline, goOnline } from './network';
@@ -31,4 +32,24 @@ test('case 8: both people see held work, and the supervisor accepts it', async (
   await expect(text(phone, note)).toHaveCount(0);
   await openTab(desk, 'Work log');
   await expect(text(desk, note)).toBeVisible();
+});
+
+test('Close warns of held work and of photos that have not arrived, and proceeds', async ({
+  open,
+  server,
+}) => {
+  const id = complaintId('resolved');
+  const [technician, supervisor] = await Promise.all(['technician', 'supervisor'].map(server.as));
+  await technician.command('addEvidence', newPhoto(id));
+  await supervisor.command('assignComplaint', { complaintId: id, assigneeId: userId('newcomer') });
+  const queued = { key: 'late', name: 'addWorkLog', input: newLog(id) };
+  await technician.post('/api/sync', { commands: [queued] });
+
+  const desk = await open('supervisor', { viewport: DESK, path: `/complaints/${id}` });
+  await expect(text(desk, 'Photo not received')).toBeVisible();
+  await expect(text(desk, queued.input.text)).toBeVisible();
+  await tap(desk, 'Close');
+  await expect(desk.getByRole('dialog')).toContainText(/Held work is waiting[^]*1 of 3 photos/);
+  await tap(desk, 'Close anyway');
+  await expect(text(desk, /^Late work$/)).toBeVisible();
 });
