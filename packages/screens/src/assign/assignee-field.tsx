@@ -8,12 +8,11 @@ import { Icon } from '../kit/icon';
 import { SearchBox } from '../kit/input';
 import { Labelled } from '../kit/labelled';
 import { Column } from '../kit/layout';
+import { MOST_WITHOUT_SEARCH } from '../kit/picker';
 import { Tap } from '../kit/tap';
 import { Detail, Text } from '../kit/text';
 import { radius, space, useColours } from '../kit/theme';
 import { useAssignees } from './use-assignees';
-
-const MOST_WITHOUT_SEARCH = 8;
 
 /** The region's people in one column, so that their loads can be compared at a glance. */
 export function AssigneeField({ regionId }: { regionId: string }): ReactNode {

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import { useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Option } from './choice';
 import { Row } from './group';
 import { Icon } from './icon';
@@ -21,44 +21,68 @@ interface Props {
   isInvalid?: boolean;
 }
 
-function OptionList({ options, value, onChange }: Props): ReactNode {
+export const MOST_WITHOUT_SEARCH = 8;
+
+interface ListProps extends Pick<Props, 'options'> {
+  renderOption: (option: Option<string>) => ReactElement;
+}
+
+function ShortList({ options, renderOption }: ListProps): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" style={styles.edgeToEdge}>
+      {options.length === 0 && (
+        <Row title="Nothing to choose yet. An admin adds these." colour="neutral" />
+      )}
+      {options.map((option) => (
+        <Fragment key={option.value}>{renderOption(option)}</Fragment>
+      ))}
+    </ScrollView>
+  );
+}
+
+function SearchableList({ options, renderOption }: ListProps): ReactNode {
   const [query, setQuery] = useState('');
   const matches = useMatches(options, useDeferredValue(query));
   return (
     <>
       <SearchBox label="Search" value={query} onChangeText={setQuery} />
-      <View style={styles.list}>
+      <View style={[styles.fill, styles.edgeToEdge]}>
         <FlashList
           data={matches}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           keyExtractor={(option) => option.value}
           ListEmptyComponent={<Row title="Nothing matches" colour="neutral" />}
-          renderItem={({ item }) => (
-            <Row
-              title={item.label}
-              detail={item.detail}
-              colour="text"
-              trailing={item.value === value && <Icon glyph={Check} colour="accent" />}
-              onPress={() => onChange(item.value)}
-            />
-          )}
+          renderItem={({ item }) => renderOption(item)}
         />
       </View>
     </>
   );
 }
 
-/** One of many options, chosen from a searchable list. */
+/** One of many options, chosen from a list that can be searched once it is long. */
 export function Picker(props: Props): ReactNode {
   const { label, options, value, onChange, isInvalid } = props;
   const [isOpen, setOpen] = useState(false);
   const frame = useFieldFrame(isInvalid);
   const chosen = options.find((option) => option.value === value);
+  const isLong = options.length > MOST_WITHOUT_SEARCH;
 
   function choose(next: string): void {
     setOpen(false);
     onChange(next);
+  }
+
+  function renderOption(option: Option<string>): ReactElement {
+    return (
+      <Row
+        title={option.label}
+        detail={option.detail}
+        colour="text"
+        trailing={option === chosen && <Icon glyph={Check} colour="accent" />}
+        onPress={() => choose(option.value)}
+      />
+    );
   }
 
   return (
@@ -72,8 +96,12 @@ export function Picker(props: Props): ReactNode {
         <Icon glyph={ChevronsUpDown} colour="neutral" size={20} />
       </Tap>
       {isOpen && (
-        <Sheet title={label} tall onClose={() => setOpen(false)}>
-          <OptionList {...props} onChange={choose} />
+        <Sheet title={label} tall={isLong} onClose={() => setOpen(false)}>
+          {isLong ? (
+            <SearchableList options={options} renderOption={renderOption} />
+          ) : (
+            <ShortList options={options} renderOption={renderOption} />
+          )}
         </Sheet>
       )}
     </>
@@ -88,5 +116,6 @@ const styles = StyleSheet.create({
     gap: space.s,
     paddingHorizontal: space.m,
   },
-  list: { flex: 1, marginHorizontal: -space.l },
+  fill: { flex: 1 },
+  edgeToEdge: { marginHorizontal: -space.l },
 });
