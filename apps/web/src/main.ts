@@ -14,8 +14,8 @@ import './pointer.css';
 import { print } from './print';
 import { Scanner } from './scanner';
 import { pickSpreadsheet } from './spreadsheets';
-import { nameWindow } from './window-title';
 import { nameIconsOnHover } from './tooltips';
+import { nameWindow } from './window-title';
 
 if (isSecureContext) {
   nameIconsOnHover();

@@ -1,5 +1,5 @@
 import type { CatalogueName, Catalogues } from '@fsc/domain/catalogues/records';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import { ChoiceField, Fields } from '../forms/fields';
@@ -9,6 +9,7 @@ import { useNewId } from '../forms/use-new-id';
 import { useSession } from '../session/context';
 import { useCatalogue } from '../session/state';
 import { NotFoundScreen } from '../shell/not-found-screen';
+import { useGoBack } from '../shell/use-go-back';
 import { ConnectionNotice } from './connection-notice';
 import type { CatalogueProps } from './for-catalogue';
 
@@ -20,12 +21,13 @@ const states = [
 function Editor({ section, row }: CatalogueProps & { row?: Catalogues[CatalogueName] }): ReactNode {
   const { send } = useSession();
   const id = useNewId();
+  const goBack = useGoBack();
   const form = useForm({
     defaults: row ?? { id },
     send: (values) => send(section.command, section.toInput?.(values) ?? values),
     onSaved() {
       toast.success('Saved');
-      router.dismissTo(`/admin/${section.path}`);
+      goBack();
     },
   });
 

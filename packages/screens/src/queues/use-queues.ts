@@ -1,4 +1,4 @@
-import { scopeOf } from '@fsc/domain/access/scope';
+import { oversees } from '@fsc/domain/access/permissions';
 import { countQueues, isInQueue, type Queue, type QueueCounts } from '@fsc/domain/search/queues';
 import { useCache } from '../list/use-cache';
 import { useCatalogue, useIsOnline, useUser } from '../session/state';
@@ -7,7 +7,7 @@ import { useTimes } from '../time/use-times';
 
 /** Supervisors and admins: those who see other people's jobs, and have queues to work through. */
 export function useRunsDesk(): boolean {
-  return ['region', 'everything'].includes(scopeOf(useUser()).kind);
+  return oversees(useUser());
 }
 
 interface Queues {

@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ComplaintList } from '../list/complaint-list';
-import { useColours, useIsDesk } from '../kit/theme';
+import { useIsDesk } from '../kit/theme';
 import { sectionOf, useDestinations } from './destinations';
 import { SideBar, TabBar } from './navigation';
-import { IsBesideContext } from './use-window-title';
+import { ListPane } from './split-layout';
 
 /** Puts navigation around the current screen, and on a desk keeps the list beside a complaint. */
 export function Frame({ children }: { children: ReactNode }): ReactNode {
-  const borderColor = useColours().line;
   const isDesk = useIsDesk();
   const pathname = usePathname();
   const insets = useSafeAreaInsets();
@@ -22,11 +21,9 @@ export function Frame({ children }: { children: ReactNode }): ReactNode {
       {isDesk && <SideBar />}
       <View role="main" style={[styles.fill, styles.across]}>
         {isDesk && sectionOf(pathname) === '/' && (
-          <View style={[styles.list, { borderColor }]}>
-            <IsBesideContext value>
-              <ComplaintList />
-            </IsBesideContext>
-          </View>
+          <ListPane>
+            <ComplaintList />
+          </ListPane>
         )}
         <SafeAreaInsetsContext value={hasTabBar ? { ...insets, bottom: 0 } : insets}>
           <View style={styles.fill}>{children}</View>
@@ -40,5 +37,4 @@ export function Frame({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   across: { flexDirection: 'row' },
-  list: { width: '36%', minWidth: 376, maxWidth: 440, borderRightWidth: 1 },
 });

@@ -2,10 +2,15 @@ import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColours, useIsDesk } from '../kit/theme';
+import { IsBesideContext } from './use-window-title';
 
 /** The narrow pane of a desk, which holds a list. */
 export function ListPane({ children }: { children: ReactNode }): ReactNode {
-  return <View style={[styles.list, { borderColor: useColours().line }]}>{children}</View>;
+  return (
+    <View style={[styles.list, { borderColor: useColours().line }]}>
+      <IsBesideContext value>{children}</IsBesideContext>
+    </View>
+  );
 }
 
 /** The layout of a section whose list stays beside the open screen on a desk. */
