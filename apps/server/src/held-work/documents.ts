@@ -49,7 +49,7 @@ export async function loadHeldWork(
 ): Promise<RawDocument[]> {
   if (ids.length === 0) return [];
   return db.rows(sql`
-    select ${keyAndVersion}, (${body}::jsonb #- '{input,signaturePng}')::text as body
+    select ${keyAndVersion}, ${body}::text as body
     from ${unaccepted}
     where h.id = any(${ids}) and ${heldWorkReadableBy(user)}`);
 }

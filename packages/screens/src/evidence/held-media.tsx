@@ -6,10 +6,16 @@ import { StyleSheet, View } from 'react-native';
 import { Inline } from '../kit/layout';
 import { radius } from '../kit/theme';
 import { DownloadButton } from './download-button';
+import { SignatureSheet } from './signature-image';
 import { Thumbnail } from './thumbnail';
 
-/** The photo or video in held work, so that it can be judged before it is accepted. */
+/** The photo, video or signature in held work, so that it can be judged before it is accepted. */
 export function HeldMedia({ work }: { work: HeldWorkDocument }): ReactNode {
+  const { input } = work;
+  if ('signaturePng' in input && 'customerName' in input) {
+    const uri = `data:image/png;base64,${String(input.signaturePng)}`;
+    return <SignatureSheet uri={uri} name={String(input.customerName)} />;
+  }
   if (!addsEvidence(work)) return null;
   // Held work does not say whether its bytes have arrived, so the server is simply asked.
   const item: Evidence = { ...evidenceFrom(work), uploadState: 'done' };

@@ -6,14 +6,18 @@ import { paper, radius, space, useColours } from '../kit/theme';
 import { usePicture } from './use-picture';
 
 export function SignatureImage({ signOff }: { signOff: SignOff }): ReactNode {
-  const uri = usePicture(signOff, 'report');
+  return <SignatureSheet uri={usePicture(signOff, 'report')} name={signOff.customerName} />;
+}
+
+/** `uri` is undefined while it loads, and null while there is none. */
+export function SignatureSheet({ uri, name }: { uri?: string | null; name: string }): ReactNode {
   const borderColor = useColours().line;
   return (
     <View style={[styles.sheet, { borderColor }]}>
       {uri ? (
         <Image
           source={{ uri }}
-          aria-label={`Signature of ${signOff.customerName}`}
+          aria-label={`Signature of ${name}`}
           resizeMode="contain"
           style={StyleSheet.absoluteFill}
         />
