@@ -1,4 +1,5 @@
 import { act } from '@fsc/dev/sample/act';
+import { sampleId } from '@fsc/dev/sample/ids';
 import { standInPlatform } from '@fsc/dev/stand-ins/platform';
 import { DAY_MS } from '@fsc/domain/time/calendar';
 import { endExpiredSessions } from '@fsc/server/auth/sessions';
@@ -6,7 +7,8 @@ import { valueOf } from '@fsc/server/database/database';
 import sql from 'sql-template-tag';
 import { describe, expect, vi } from 'vitest';
 import { assignNew, raisedOn, reassign, whoWasTold } from '../support/alerts';
-import { complaintId, userId } from '../support/sample';
+import { resolving } from '../support/field-work';
+import { complaintId, newComplaint, newLog, newSignOff, userId } from '../support/sample';
 import { test } from './fixtures';
 
 function countOnServer({ services }, username, condition) {
@@ -182,4 +184,29 @@ describe('pushToken', () => {
     await endExpiredSessions(server.services);
     expect(await pushTokenOf(server, 'technician2')).toBeNull();
   });
+});
+
+test('each step tells whoever is now waited for, unless they took it', async ({ server }) => {
+  const by = (username, name, input) => act(server.services, username, name, input);
+  const [theirs, own] = [newComplaint(), newComplaint()];
+  await by('technician', 'createComplaint', theirs);
+  await by('supervisor', 'createComplaint', own);
+  expect(await whoWasTold(server, 'unassigned', theirs.id)).toEqual(['supervisor']);
+  expect(await whoWasTold(server, 'unassigned', own.id)).toEqual([]);
+
+  const id = complaintId('inProgress');
+  const request = { id: crypto.randomUUID(), complaintId: id };
+  const fuse = { partId: sampleId('part', 'FUSE-15'), qty: 1, reason: 'Blown' };
+  const reopening = { complaintId: id, from: 'Resolved', to: 'InProgress', note: 'It tripped' };
+  await by('technician', 'requestPart', { ...request, ...fuse });
+  await by('supervisor', 'decidePart', { ...request, status: 'approved' });
+  await by('technician', 'addWorkLog', newLog(id, 'Fixed', 'resolution'));
+  await by('technician', 'recordSignOff', await newSignOff(id));
+  await by('technician', 'changeStatus', resolving(id));
+  await by('supervisor', 'changeStatus', reopening);
+
+  expect(await whoWasTold(server, 'part-requested', id)).toEqual(['supervisor']);
+  expect(await whoWasTold(server, 'part-decided', id)).toEqual(['technician']);
+  expect(await whoWasTold(server, 'ready-to-review', id)).toEqual(['supervisor']);
+  expect(await whoWasTold(server, 'reopened', id)).toEqual(['technician']);
 });

@@ -191,3 +191,11 @@ test('a supervisor moves a complaint to the right unit of their region, with a r
     'complaint-has-swap',
   );
 });
+
+test('customers can be looked up by three characters, and never listed', async ({ server }) => {
+  const technician = await server.as('technician');
+  const lookUp = (q) => technician.get(`/api/sites?${new URLSearchParams({ q })}`);
+
+  for (const q of ['', 'jo', '%%%', 'j - o']) expect((await lookUp(q)).status, q).toBe(400);
+  expect((await lookUp('jos')).body.items).toMatchObject([{ customer: { name: 'Sunita Joshi' } }]);
+});

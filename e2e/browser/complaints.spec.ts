@@ -144,3 +144,17 @@ test('no role says "Contact your admin", and a foreign complaint "Not permitted"
     text(await open('supervisor2', { path: pathOf('open') }), 'Not permitted'),
   ).toBeVisible();
 });
+
+test("a technician is warned of a unit's unclosed complaint, and theirs waits for assignment", async ({
+  open,
+}) => {
+  const page = await open('newcomer', { path: '/complaints/new' });
+  await field(page, 'Find a customer or unit').fill('20931');
+  await tap(page, /^Sunita Joshi/);
+  await expect(text(page, /^This unit already has an unclosed complaint: SC-/)).toBeVisible();
+
+  await choose(page, 'Not working');
+  await field(page, 'Description').fill('The inverter does not start.');
+  await tap(page, 'Save complaint');
+  await expect(text(page, 'Waiting for assignment')).toBeVisible();
+});
