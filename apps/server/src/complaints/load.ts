@@ -1,4 +1,4 @@
-import type { Readership } from '@fsc/domain/access/scope';
+import { readershipFields, type Readership } from '@fsc/domain/access/scope';
 import type { Person } from '@fsc/domain/accounts/user';
 import type { ComplaintFile } from '@fsc/domain/complaints/document';
 import { isId } from '@fsc/domain/input/fields';
@@ -46,7 +46,7 @@ export type RawComplaint = RawDocument & Readership;
 
 const selectDocuments = sql`
   select 'complaints/' || c.id as key, ${documentVersion} as version, ${documentJson}::text as body,
-    ${fieldsOf('complaints', 'c', ['regionId', 'assigneeId', 'createdBy'])}
+    ${fieldsOf('complaints', 'c', readershipFields)}
   from ${complaintsWithSites}`;
 
 /** For the live channel, which tests each document against each socket. */

@@ -1,4 +1,4 @@
-import { mayRead, type Readership } from '@fsc/domain/access/scope';
+import { mayRead, readershipFields, type Readership } from '@fsc/domain/access/scope';
 import { complaintKey, type LiveMessage } from '@fsc/domain/sync/protocol';
 import sql from 'sql-template-tag';
 import { loadForAnyReader, type RawComplaint } from '../complaints/load';
@@ -9,7 +9,7 @@ import type { ComplaintEvent, LiveEvent, UserEvent } from './events';
 import { sendChecked, type Dispatch, type Viewer } from './viewers';
 
 const STALE: LiveMessage = { type: 'stale' };
-const readership = fieldsOf('complaints', 'c', ['regionId', 'assigneeId', 'createdBy']);
+const readership = fieldsOf('complaints', 'c', readershipFields);
 
 function sameForAll(to: Viewer[], message: LiveMessage): Dispatch {
   const text = JSON.stringify(message);

@@ -1,4 +1,4 @@
-import type { Readership } from '@fsc/domain/access/scope';
+import { readershipFields, type Readership } from '@fsc/domain/access/scope';
 import type { Step } from '@fsc/domain/changes/step';
 import { isChildTable } from '@fsc/domain/changes/tables';
 import type { LiveMessage, Version } from '@fsc/domain/sync/protocol';
@@ -27,8 +27,6 @@ export type LiveEvent =
   | UserEvent
   | { kind: 'everything' };
 
-const readership = ['regionId', 'assigneeId', 'createdBy'] as const;
-
 /** Past this, as after an import or a big SLA run, it is cheaper to have every device sync. */
 const MOST_EVENTS = 200;
 
@@ -39,7 +37,7 @@ export function eventsFor(steps: Step[], openedVersions: Map<string, Version>): 
   for (const { complaint, changes } of steps) {
     if (complaint && !complaints.has(complaint.id)) {
       const { id } = complaint;
-      const before = pick(complaint, readership);
+      const before = pick(complaint, readershipFields);
       const follows = openedVersions.get(id) ?? null;
       complaints.set(id, { kind: 'complaint', id, follows, before, after: before });
     }
@@ -47,7 +45,7 @@ export function eventsFor(steps: Step[], openedVersions: Map<string, Version>): 
     for (const { table, id, before, after } of changes) {
       if (table === 'complaints') {
         const event = complaints.get(id);
-        if (event) event.after = pick({ ...event.after, ...after }, readership);
+        if (event) event.after = pick({ ...event.after, ...after }, readershipFields);
         else others.set('everything', { kind: 'everything' });
       } else if (table === 'customers' || table === 'units') {
         if (before) others.set(id, { kind: 'site', id });

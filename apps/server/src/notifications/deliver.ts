@@ -1,4 +1,4 @@
-import { mayRead, type Readership } from '@fsc/domain/access/scope';
+import { mayRead, readershipFields, type Readership } from '@fsc/domain/access/scope';
 import type { Person } from '@fsc/domain/accounts/user';
 import { areMany } from '@fsc/domain/notifications/alert';
 import { payloadOf, type Notification } from '@fsc/domain/notifications/notification';
@@ -13,7 +13,7 @@ import { complaintOfNotification, notificationFields } from './inbox';
 async function loadDeliverable(db: Queryable, ids: string[]): Promise<Notification[]> {
   const rows = await db.rows<Notification & { recipient: Person; complaint: Readership }>(sql`
     select ${notificationFields}, ${recordJson('users', 'u')} as recipient,
-      ${recordJson('complaints', 'c', ['regionId', 'assigneeId', 'createdBy'])} as complaint
+      ${recordJson('complaints', 'c', readershipFields)} as complaint
     from notifications n ${complaintOfNotification} join users u on u.id = n.user_id
     where n.id ${isOneOf(ids)} order by n.position`);
   return rows.filter(({ recipient, complaint }) => mayRead(recipient, complaint));

@@ -9,7 +9,8 @@ export type Scope =
   | { kind: 'nothing' };
 
 /** The fields of a complaint that decide who may read it. */
-export type Readership = Pick<Complaint, 'regionId' | 'assigneeId' | 'createdBy'>;
+export const readershipFields = ['regionId', 'assigneeId', 'createdBy'] as const;
+export type Readership = Pick<Complaint, (typeof readershipFields)[number]>;
 
 export function scopeOf({ id, role, regionId, active }: Person): Scope {
   if (!active) return { kind: 'nothing' };
