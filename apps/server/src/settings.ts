@@ -115,7 +115,6 @@ export function readSettings(source: NodeJS.ProcessEnv): Settings {
     organisation: {
       name: value.ORG_NAME,
       timeZone: value.ORG_TIME_ZONE,
-      country: value.ORG_COUNTRY,
       mapTileUrl: value.MAP_TILE_URL,
     },
   };

@@ -3,7 +3,5 @@ export interface Organisation {
   name: string;
   /** Decides every calendar date, whatever zone a phone or server is in. */
   timeZone: string;
-  /** ISO 3166-1 alpha-2. */
-  country: string;
   mapTileUrl: string | null;
 }

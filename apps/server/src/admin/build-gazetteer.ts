@@ -3,6 +3,7 @@ import type { Gazetteer } from '@fsc/domain/places/gazetteer';
 import { Option, type Command } from 'commander';
 import writeFileAtomic from 'write-file-atomic';
 import { buildGazetteer } from '../places/build-gazetteer';
+import { environment } from '../settings';
 import { SetupError } from '../setup-error';
 
 const BUNDLED = fileURLToPath(
@@ -19,7 +20,7 @@ export function buildGazetteerSubcommand(program: Command): void {
   program
     .command('build-gazetteer')
     .description('list the towns that addresses are looked up in, from GeoNames')
-    .argument('<country>', 'a two-letter code, such as IN')
+    .argument('[country]', 'a two-letter code', environment().ORG_COUNTRY || 'IN')
     .argument('[areas...]', 'states or districts; the whole country when left out')
     .addOption(new Option('--out <file>', 'where to write it').default(BUNDLED, "the app's own"))
     .action(async (country: string, areas: string[], { out }: { out: string }) => {
