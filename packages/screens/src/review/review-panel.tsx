@@ -10,6 +10,7 @@ import { Badge } from '../kit/badge';
 import { Cell, Group } from '../kit/group';
 import { Column, Inline } from '../kit/layout';
 import { Detail, Text } from '../kit/text';
+import { CloseButton } from '../status/close-button';
 import { useTimes } from '../time/use-times';
 import { Verdicts } from './verdicts';
 
@@ -73,6 +74,7 @@ export function ReviewPanel(): ReactNode {
           )}
         </Cell>
       </Group>
+      <CloseButton label="Accept and close" look="main" />
     </Column>
   );
 }

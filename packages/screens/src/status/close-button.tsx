@@ -25,7 +25,7 @@ function useLooseEnds(): string[] {
 }
 
 /** Closes the complaint, after a warning if anything on it is unfinished. */
-export function CloseButton({ label }: { label: string }): ReactNode {
+export function CloseButton({ label, look }: { label: string; look?: 'main' }): ReactNode {
   const looseEnds = useLooseEnds();
   const changeStatus = useChangeStatus();
   const [isWarning, setWarning] = useState(false);
@@ -33,7 +33,11 @@ export function CloseButton({ label }: { label: string }): ReactNode {
 
   return (
     <>
-      <Button label={label} onPress={looseEnds.length > 0 ? () => setWarning(true) : close} />
+      <Button
+        label={label}
+        look={look}
+        onPress={looseEnds.length > 0 ? () => setWarning(true) : close}
+      />
       {isWarning && (
         <Confirm
           title="Some things are unfinished"
