@@ -10,8 +10,9 @@ import { wipeAllDocuments } from './cache/documents';
 import type { Store } from './host';
 import { refusalOf } from './http/api';
 import type { Platform } from './platform';
-import { openSession, type Session, type SessionOwner } from './session';
+import { openSession, type Session } from './session';
 import { openShelf, type Entries } from './storage/shelf';
+import type { SessionOwner } from './workspace';
 
 export interface Client {
   store: Store;

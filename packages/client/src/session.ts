@@ -3,19 +3,17 @@ import type { CommandName } from '@fsc/domain/commands/registry';
 import type { HeldWorkChoice } from '@fsc/domain/held-work/rules';
 import type { Refusal } from '@fsc/domain/refusals';
 import { atom, type Atom } from 'jotai/vanilla';
-import { createNanoEvents } from 'nanoevents';
-import { correctedNow, type Contact, type Profile } from './account/profile';
-import { documentsShelfOf } from './cache/documents';
-import { createState, type State } from './cache/state';
+import type { Profile } from './account/profile';
+import type { State } from './cache/state';
 import type { Host } from './host';
-import { openApi, refusalOf } from './http/api';
+import { refusalOf } from './http/api';
 import { createLiveChannel } from './live/channel';
 import { openMedia, type Media } from './media/media';
 import { openNotifications, type Notifications } from './notifications/notifications';
 import { createOutbox, type Outbox, type Typed } from './outbox/outbox';
 import { emptyShelf, openShelf, type Shelf } from './storage/shelf';
 import { createSync, type Sync } from './sync/sync';
-import type { Workspace } from './workspace';
+import { openWorkspace, type SessionOwner, type Workspace } from './workspace';
 
 /** One user's time on one device, from sign-in or launch until sign-out. */
 export interface Session extends State, Outbox, Pick<Workspace, 'api' | 'events' | 'now'> {
@@ -43,60 +41,22 @@ export interface Session extends State, Outbox, Pick<Workspace, 'api' | 'events'
   close: (options: { wipeCache: boolean }) => Promise<void>;
 }
 
-export interface SessionOwner {
-  profile: Atom<Profile>;
-  onContact: (contact: Contact) => Promise<void>;
-  onRefused: (refusal: Refusal) => void;
-}
-
-async function openWorkspace(
-  host: Host,
-  owner: SessionOwner,
-  signal: AbortSignal,
-): Promise<Workspace> {
-  const { platform, store } = host;
-  const { profile, onContact } = owner;
-  const userId = store.get(profile).user.id;
-
-  function onRefused(refusal: Refusal): void {
-    if (!signal.aborted) owner.onRefused(refusal);
-  }
-
-  const api = await openApi(platform, { userId, onGrant: onContact, onRefused });
-  const outbox: Workspace['outbox'] = await openShelf(host, `${userId}/outbox`);
-  const documents: Workspace['documents'] = await openShelf(host, documentsShelfOf(userId), {
-    isCache: true,
-  });
-  return {
-    ...host,
-    api,
-    documents,
-    outbox,
-    watches: await openShelf(host, `${userId}/watches`, { isCache: true }),
-    state: createState(profile, documents, outbox),
-    isOnline: atom(true),
-    events: createNanoEvents(),
-    signal,
-    now: () => correctedNow(platform, store.get(profile)),
-    onContact,
-  };
-}
-
 export async function openSession(host: Host, owner: SessionOwner): Promise<Session> {
-  const { platform, store } = host;
   const ending = new AbortController();
   const workspace = await openWorkspace(host, owner, ending.signal);
   const { api, documents, state, isOnline } = workspace;
-  const drafts = await openShelf<object>(host, `${store.get(state.user).id}/drafts`);
 
   const sync = createSync(workspace);
   const live = createLiveChannel(workspace, sync);
   const outbox = createOutbox(workspace, sync.run);
-  const media = await openMedia(workspace, outbox.submit, sync.run);
-  const notifications = await openNotifications(workspace, owner.profile);
+  const [drafts, media, notifications] = await Promise.all([
+    openShelf<object>(host, `${workspace.userId}/drafts`),
+    openMedia(workspace, outbox.submit, sync.run),
+    openNotifications(workspace, owner.profile),
+  ]);
 
   // A device can be wrong about having no network, so only a failed call means offline.
-  const stopWatching = platform.network.watch(() => {
+  const stopWatching = host.platform.network.watch(() => {
     void sync.run();
     void live.connect();
   });

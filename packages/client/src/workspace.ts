@@ -1,14 +1,15 @@
 import type { NotificationPayload } from '@fsc/domain/notifications/notification';
+import type { Refusal } from '@fsc/domain/refusals';
 import type { Instant } from '@fsc/domain/time/calendar';
-import type { PrimitiveAtom } from 'jotai/vanilla';
-import type { Emitter } from 'nanoevents';
-import type { Contact } from './account/profile';
-import type { Documents } from './cache/documents';
-import type { State } from './cache/state';
+import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
+import { createNanoEvents, type Emitter } from 'nanoevents';
+import { correctedNow, type Contact, type Profile } from './account/profile';
+import { openDocuments, type Documents } from './cache/documents';
+import { createState, type State } from './cache/state';
 import type { Host } from './host';
-import type { Api } from './http/api';
+import { openApi, type Api } from './http/api';
 import type { OutboxEntry } from './outbox/entry';
-import type { Shelf } from './storage/shelf';
+import { openShelf, type Shelf } from './storage/shelf';
 import type { Watch } from './sync/watching';
 
 export interface SessionEvents {
@@ -21,10 +22,13 @@ export interface SessionEvents {
   held: () => void;
   /** Work that had been waiting for a connection has reached the server. */
   caughtUp: (count: number) => void;
+  /** Complaints that the device does not hold may have passed out of the user's reach. */
+  accessInDoubt: () => void;
 }
 
 /** One user's storage and connection, which the outbox, sync and live channel all work on. */
 export interface Workspace extends Host {
+  userId: string;
   api: Api;
   documents: Documents;
   outbox: Shelf<OutboxEntry>;
@@ -37,4 +41,45 @@ export interface Workspace extends Host {
   signal: AbortSignal;
   now: () => Instant;
   onContact: (contact: Contact) => Promise<void>;
+}
+
+export interface SessionOwner {
+  profile: Atom<Profile>;
+  onContact: (contact: Contact) => Promise<void>;
+  onRefused: (refusal: Refusal) => void;
+}
+
+export async function openWorkspace(
+  host: Host,
+  owner: SessionOwner,
+  signal: AbortSignal,
+): Promise<Workspace> {
+  const { platform, store } = host;
+  const { profile, onContact } = owner;
+  const userId = store.get(profile).user.id;
+
+  function onRefused(refusal: Refusal): void {
+    if (!signal.aborted) owner.onRefused(refusal);
+  }
+
+  const [api, outbox, documents, watches] = await Promise.all([
+    openApi(platform, { userId, onGrant: onContact, onRefused }),
+    openShelf<OutboxEntry>(host, `${userId}/outbox`),
+    openDocuments(host, userId),
+    openShelf<Watch>(host, `${userId}/watches`, { isCache: true }),
+  ]);
+  return {
+    ...host,
+    userId,
+    api,
+    documents,
+    outbox,
+    watches,
+    state: createState(profile, documents, outbox),
+    isOnline: atom(true),
+    events: createNanoEvents(),
+    signal,
+    now: () => correctedNow(platform, store.get(profile)),
+    onContact,
+  };
 }

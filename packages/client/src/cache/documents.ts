@@ -1,14 +1,15 @@
 import type { SyncDocument } from '@fsc/domain/sync/protocol';
 import type { Atom } from 'jotai/vanilla';
 import { selectAtom } from 'jotai/vanilla/utils';
+import type { Host } from '../host';
 import type { Storage } from '../platform';
-import type { Shelf } from '../storage/shelf';
+import { openShelf, type Shelf } from '../storage/shelf';
 
 /** What the server has confirmed, by document key. */
 export type Documents = Shelf<SyncDocument<unknown>>;
 
-export function documentsShelfOf(userId: string): string {
-  return `${userId}/documents`;
+export function openDocuments(host: Host, userId: string): Promise<Documents> {
+  return openShelf(host, `${userId}/documents`, { isCache: true });
 }
 
 /** Removes every user's documents, such as those left by a sign-out that was cut short. */

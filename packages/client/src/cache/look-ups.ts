@@ -1,13 +1,15 @@
 import { listNeeds, type Facts, type LookUps, type Needs } from '@fsc/domain/commands/look-ups';
 import type { ComplaintDocument } from '@fsc/domain/complaints/document';
 import type { Site } from '@fsc/domain/units/unit';
-import type { Getter } from 'jotai/vanilla';
-import type { CatalogueAtoms } from './catalogues';
+import type { Catalogue } from './catalogues';
 
 export interface Cache {
   complaints: ReadonlyMap<string, ComplaintDocument>;
-  catalogues: CatalogueAtoms;
-  get: Getter;
+  people: Catalogue<'people'>;
+  regions: Catalogue<'regions'>;
+  models: Catalogue<'models'>;
+  parts: Catalogue<'parts'>;
+  slaRules: Catalogue<'slaRules'>;
 }
 
 type Finders = { [Name in keyof LookUps]?: (cache: Cache, key: string) => Facts[Name] };
@@ -26,12 +28,12 @@ const finders: Finders = {
     [...complaints.values()]
       .flatMap(({ partRequests }) => partRequests)
       .find(({ status, assignedSerial }) => status === 'approved' && assignedSerial === serial),
-  user: ({ get, catalogues }, id) => get(catalogues.people).get(id),
-  region: ({ get, catalogues }, id) => get(catalogues.regions).get(id),
-  model: ({ get, catalogues }, id) => get(catalogues.models).get(id),
-  part: ({ get, catalogues }, id) => get(catalogues.parts).get(id),
-  slaRule: ({ get, catalogues }, priority) =>
-    [...get(catalogues.slaRules).values()].find((rule) => rule.priority === priority),
+  user: ({ people }, id) => people.get(id),
+  region: ({ regions }, id) => regions.get(id),
+  model: ({ models }, id) => models.get(id),
+  part: ({ parts }, id) => parts.get(id),
+  slaRule: ({ slaRules }, priority) =>
+    [...slaRules.values()].find((rule) => rule.priority === priority),
 };
 
 export function lookUp(cache: Cache, needs: Needs | undefined): Facts {

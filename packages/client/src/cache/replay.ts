@@ -18,6 +18,7 @@ export interface View {
   marks: ReadonlyMap<string, SyncMark>;
 }
 
+/** All that a command's rules can know on this device. */
 export interface Scene extends Cache {
   actor: Person;
   timeZone: string;
@@ -53,12 +54,12 @@ function applyToAll(complaints: Map<string, ComplaintDocument>, step: Step): voi
 }
 
 /** A command that no longer replays changes nothing here. Only the server can refuse it. */
-export function replay(confirmed: Scene, outbox: OutboxEntry[]): View {
-  const complaints = new Map(confirmed.complaints);
-  const marks = new Map<string, SyncMark>();
+function playOn(view: View, confirmed: Scene, entries: OutboxEntry[]): View {
+  const complaints = new Map(view.complaints);
+  const marks = new Map(view.marks);
   const scene = { ...confirmed, complaints };
 
-  for (const entry of outbox.filter(({ state }) => state !== 'dropped')) {
+  for (const entry of entries.filter(({ state }) => state !== 'dropped')) {
     const decision = decideLocally(scene, entry);
     const steps = isRefusal(decision) ? [] : decision;
 
@@ -78,4 +79,20 @@ export function replay(confirmed: Scene, outbox: OutboxEntry[]): View {
     }
   }
   return { complaints, marks };
+}
+
+export interface Replay {
+  confirmed: Scene;
+  outbox: OutboxEntry[];
+  view: View;
+}
+
+/** When the outbox has only grown since `last`, only the new commands are played. */
+export function replay({ confirmed, outbox }: Omit<Replay, 'view'>, last?: Replay): Replay {
+  const hasOnlyGrown =
+    last?.confirmed === confirmed && last.outbox.every((entry, index) => entry === outbox[index]);
+  const view = hasOnlyGrown
+    ? playOn(last.view, confirmed, outbox.slice(last.outbox.length))
+    : playOn({ complaints: confirmed.complaints, marks: new Map() }, confirmed, outbox);
+  return { confirmed, outbox, view };
 }

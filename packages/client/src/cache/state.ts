@@ -4,7 +4,7 @@ import type { HeldWorkDocument } from '@fsc/domain/held-work/document';
 import type { Notification } from '@fsc/domain/notifications/notification';
 import type { Organisation } from '@fsc/domain/organisation';
 import { isEqual, sortBy } from 'es-toolkit';
-import { atom, type Atom, type Getter } from 'jotai/vanilla';
+import { atom, type Atom } from 'jotai/vanilla';
 import { selectAtom } from 'jotai/vanilla/utils';
 import type { Profile } from '../account/profile';
 import type { OutboxEntry } from '../outbox/entry';
@@ -23,12 +23,9 @@ export interface State {
   heldWork: Atom<HeldWorkDocument[]>;
   /** The outbox, in the order that it was made. */
   unsent: Atom<OutboxEntry[]>;
+  /** What the server has confirmed, without unsent work. */
+  confirmed: Atom<Scene>;
   view: Atom<View>;
-}
-
-export function sceneOf(get: Getter, state: State, complaints: Scene['complaints']): Scene {
-  const { catalogues, user, organisation } = state;
-  return { get, catalogues, complaints, actor: get(user), timeZone: get(organisation).timeZone };
 }
 
 export function createState(
@@ -36,19 +33,35 @@ export function createState(
   documents: Documents,
   outbox: Shelf<OutboxEntry>,
 ): State {
+  const user = selectAtom(profile, (latest) => latest.user, isEqual);
+  const organisation = selectAtom(profile, (latest) => latest.organisation, isEqual);
+  const catalogues = createCatalogueAtoms(documents);
   const inboxes = bodiesOf<Notification[]>(documents, 'inbox');
   const complaints = bodiesOf<ComplaintDocument>(documents, 'complaints');
   const heldWork = bodiesOf<HeldWorkDocument>(documents, 'heldWork');
-  const confirmed = atom((get) => new Map(get(complaints).map((each) => [each.id, each])));
+  const unsent = atom((get) => sortBy([...get(outbox.entries).values()], ['position']));
 
-  const state: State = {
-    user: selectAtom(profile, ({ user }) => user, isEqual),
-    organisation: selectAtom(profile, ({ organisation }) => organisation, isEqual),
-    catalogues: createCatalogueAtoms(documents),
+  const confirmed = atom((get): Scene => ({
+    complaints: new Map(get(complaints).map((each) => [each.id, each])),
+    people: get(catalogues.people),
+    regions: get(catalogues.regions),
+    models: get(catalogues.models),
+    parts: get(catalogues.parts),
+    slaRules: get(catalogues.slaRules),
+    actor: get(user),
+    timeZone: get(organisation).timeZone,
+  }));
+  const toReplay = atom((get) => ({ confirmed: get(confirmed), outbox: get(unsent) }));
+  const replayed = selectAtom(toReplay, replay);
+
+  return {
+    user,
+    organisation,
+    catalogues,
     inbox: atom((get) => get(inboxes).flat()),
     heldWork: atom((get) => sortBy(get(heldWork), ['position'])),
-    unsent: atom((get) => sortBy([...get(outbox.entries).values()], ['position'])),
-    view: atom((get) => replay(sceneOf(get, state, get(confirmed)), get(state.unsent))),
+    unsent,
+    confirmed,
+    view: atom((get) => get(replayed).view),
   };
-  return state;
 }

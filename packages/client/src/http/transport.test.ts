@@ -3,7 +3,10 @@ import { createTransport, readReply, Unreachable } from './transport';
 
 afterEach(() => void vi.useRealTimers());
 
-test('a call is given up after 10 s, and the next one gets twice as long', async () => {
+test.each([
+  { kind: 'small', body: {}, seconds: 10 },
+  { kind: '50 KB', body: 'x'.repeat(49_998), seconds: 20 },
+])('a $kind call is given up after $seconds s, and the next gets twice as long', async (call) => {
   vi.useFakeTimers();
   const transport = createTransport({
     serverUrl: '',
@@ -11,9 +14,9 @@ test('a call is given up after 10 s, and the next one gets twice as long', async
       new Promise((_, reject) => signal?.addEventListener('abort', reject)),
   });
 
-  for (const patienceMs of [10_000, 20_000]) {
+  for (const patienceMs of [call.seconds * 1000, call.seconds * 2000]) {
     const onError = vi.fn();
-    transport({ method: 'GET', path: '/' }).catch(onError);
+    transport({ method: 'POST', path: '/', body: call.body }).catch(onError);
     await vi.advanceTimersByTimeAsync(patienceMs - 1);
     expect(onError).not.toHaveBeenCalled();
     await vi.advanceTimersByTimeAsync(1);

@@ -28,6 +28,8 @@ export async function handleMessage(
 
   if (message.type === 'notification') {
     workspace.events.emit('notification', message.payload, message.id);
+  } else {
+    workspace.events.emit('accessInDoubt');
   }
   if (message.type === 'removed') {
     await sync.between(() => workspace.documents.change(() => ({ remove: [message.key] })));

@@ -14,13 +14,12 @@ function summaryOf(items: Pictured[]): string {
  * a report can be made on site. Any other picture is kept once it has been seen.
  */
 export function followCache(workspace: Workspace, pictures: Pictures): (() => void)[] {
-  const { store, state, isOnline, signal } = workspace;
+  const { store, state, isOnline, signal, userId } = workspace;
   const fetching = new Mutex();
   const complaints = atom((get) => [...get(state.view).complaints.values()]);
 
   const wanted = atom((get) => {
     const { marks } = get(state.view);
-    const userId = get(state.user).id;
     return get(complaints)
       .filter(
         ({ id, assigneeId, closedAt }) => marks.has(id) || (assigneeId === userId && !closedAt),

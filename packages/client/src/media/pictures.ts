@@ -11,11 +11,11 @@ import { MINUTE_MS } from '@fsc/domain/time/calendar';
 import { Mutex } from 'async-mutex';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { noop } from 'es-toolkit';
-import { readReply } from '../http/transport';
+import { fetchWithin, readReply } from '../http/transport';
+import { recordIdOf } from '../outbox/entry';
 import type { Workspace } from '../workspace';
-import { fetchWithin } from './fetch-within';
 import { removeAllBut } from './files';
-import { recordIdOf, type Queue } from './queue';
+import type { Queue } from './queue';
 
 export type Pictured = Evidence | SignOff;
 
@@ -55,7 +55,7 @@ function download(workspace: Workspace, path: string): Promise<Uint8Array> {
 export function createPictures(workspace: Workspace, queue: Queue): Pictures {
   const { store, state, signal } = workspace;
   const { files } = workspace.platform;
-  const folder = `${store.get(state.user).id}/copies`;
+  const folder = `${workspace.userId}/copies`;
   const writing = new Mutex();
   // A cheap phone has the memory to decode one full-sized photo at a time.
   const decoding = new Mutex();

@@ -4,7 +4,7 @@ import type { Refusal } from '@fsc/domain/refusals';
 import type { Instant } from '@fsc/domain/time/calendar';
 import { sortBy } from 'es-toolkit';
 import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
-import type { OutboxEntry } from '../outbox/entry';
+import { recordIdOf } from '../outbox/entry';
 import { openShelf, type Shelf } from '../storage/shelf';
 import type { Workspace } from '../workspace';
 
@@ -46,15 +46,12 @@ export interface Queue {
 
 export const WAIT_FOR_WIFI = 'videosWaitForWifi';
 
-export function recordIdOf({ input }: OutboxEntry): string | undefined {
-  return 'id' in input ? String(input.id) : undefined;
-}
-
 export async function openQueue(workspace: Workspace): Promise<Queue> {
-  const { platform, store, state, outbox } = workspace;
-  const userId = store.get(state.user).id;
-  const shelf = await openShelf<Upload>(workspace, `${userId}/uploads`);
-  const preferences = await openShelf<boolean>(workspace, `${userId}/upload-preferences`);
+  const { platform, state, outbox, userId } = workspace;
+  const [shelf, preferences] = await Promise.all([
+    openShelf<Upload>(workspace, `${userId}/uploads`),
+    openShelf<boolean>(workspace, `${userId}/upload-preferences`),
+  ]);
   const videosWaitForWifi = atom((get) => get(preferences.entries).get(WAIT_FOR_WIFI) ?? false);
   // Until the device says otherwise, so that no video slips out on mobile data at launch.
   const isMetered = atom(true);

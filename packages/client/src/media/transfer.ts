@@ -1,8 +1,7 @@
 import { uploadPath, type UploadGrant, type UploadProgress } from '@fsc/domain/evidence/transfer';
 import { isRefusal, RefusalError, refuse, type Refusal } from '@fsc/domain/refusals';
-import { readReply } from '../http/transport';
+import { fetchWithin, readReply } from '../http/transport';
 import type { Workspace } from '../workspace';
-import { fetchWithin } from './fetch-within';
 import { FIRST_PIECE_BYTES, nextPieceBytes } from './piece-size';
 import type { Queue, Upload } from './queue';
 

@@ -6,7 +6,7 @@ import type { Profile } from '../account/profile';
 import { emptyShelf, openShelf } from '../storage/shelf';
 import type { Workspace } from '../workspace';
 import { createMarkKeeper, type Mark } from './marks';
-import { alarmUpdater, isSpentReminder, type AlarmRecord, type Alarms } from './reminders';
+import { alarmUpdater, isSpentReminder, type Alarms } from './reminders';
 
 export interface Notifications {
   /** The inbox, newest first, with what was read here and the server may not know yet. */
@@ -27,10 +27,11 @@ export async function openNotifications(
   workspace: Workspace,
   profile: Atom<Profile>,
 ): Promise<Notifications> {
-  const { store, state, events, signal } = workspace;
-  const userId = store.get(state.user).id;
-  const marks = await openShelf<Mark>(workspace, `${userId}/marks`, { isCache: true });
-  const record: AlarmRecord = await openShelf(workspace, `${userId}/alarms`, { isCache: true });
+  const { store, state, events, signal, userId } = workspace;
+  const [marks, record] = await Promise.all([
+    openShelf<Mark>(workspace, `${userId}/marks`, { isCache: true }),
+    openShelf<true>(workspace, `${userId}/alarms`, { isCache: true }),
+  ]);
   const { claim, markRead, send } = createMarkKeeper(workspace, marks);
   const stopSending = store.sub(profile, () => void send());
 

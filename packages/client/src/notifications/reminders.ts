@@ -28,8 +28,7 @@ interface Reminder {
 /** iOS keeps no more. The later ones are set as the earlier ones ring. */
 const MOST_ALARMS = 64;
 
-function remindersOf({ store, state, now }: Workspace, complaint: ComplaintDocument): Reminder[] {
-  const userId = store.get(state.user).id;
+function remindersOf({ userId, now }: Workspace, complaint: ComplaintDocument): Reminder[] {
   return complaint.visits
     .filter((visit) => visit.technicianId === userId && isPending(visit, complaint))
     .map((visit) => ({

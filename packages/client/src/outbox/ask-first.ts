@@ -1,4 +1,4 @@
-import type { Needs } from '@fsc/domain/commands/look-ups';
+import { commands } from '@fsc/domain/commands/registry';
 import type { Refusal, RefusalCode } from '@fsc/domain/refusals';
 import { delay } from 'es-toolkit';
 import { refusalOf } from '../http/api';
@@ -17,9 +17,11 @@ export async function askServerFirst(
   { store, state, api, isOnline }: Workspace,
   sync: () => Promise<void>,
   { name, input }: Pick<OutboxEntry, 'name' | 'input'>,
-  needs: Needs | undefined,
 ): Promise<Refusal | undefined> {
-  if (!needs?.siteBySerial || !store.get(isOnline)) return undefined;
+  const command = commands[name];
+  const complaint = store.get(state.view).complaints.get(command.complaintIdOf(input) ?? '');
+  if (!command.needs?.(input, complaint).siteBySerial || !store.get(isOnline)) return undefined;
+
   const hasEarlierWork = (): boolean => sortPending(store.get(state.unsent)).ready.length > 0;
 
   async function ask(): Promise<Refusal | undefined> {

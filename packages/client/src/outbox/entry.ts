@@ -15,6 +15,10 @@ export interface OutboxEntry extends Envelope {
   refusal?: Refusal;
 }
 
+export function recordIdOf({ input }: OutboxEntry): string | undefined {
+  return 'id' in input ? String(input.id) : undefined;
+}
+
 export function needsAttention({ state }: OutboxEntry): boolean {
   return state === 'refused' || state === 'failed';
 }

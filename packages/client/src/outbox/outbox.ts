@@ -4,7 +4,6 @@ import { isRefusal, refuse, type Refusal } from '@fsc/domain/refusals';
 import type { Instant } from '@fsc/domain/time/calendar';
 import { makingRoom } from '../cache/make-room';
 import { decideLocally } from '../cache/replay';
-import { sceneOf } from '../cache/state';
 import type { Workspace } from '../workspace';
 import { askServerFirst } from './ask-first';
 import { needsAttention, type OutboxEntry } from './entry';
@@ -41,10 +40,14 @@ export function createOutbox(workspace: Workspace, sync: () => Promise<void>): O
     return undefined;
   }
 
-  function askFirst(name: CommandName, input: object): Promise<Refusal | undefined> {
-    const command = commands[name];
-    const complaint = store.get(state.view).complaints.get(command.complaintIdOf(input) ?? '');
-    return askServerFirst(workspace, sync, { name, input }, command.needs?.(input, complaint));
+  async function ifSound(
+    name: CommandName,
+    typed: object,
+    keep: (input: object) => Promise<Refusal | undefined>,
+  ): Promise<Refusal | undefined> {
+    const { value: input, refusal } = validate(commands[name].input, typed);
+    if (refusal) return refusal;
+    return (await askServerFirst(workspace, sync, { name, input })) ?? keep(input);
   }
 
   /** Decided while the outbox is locked, so that a second tap sees the first. */
@@ -67,8 +70,8 @@ export function createOutbox(workspace: Workspace, sync: () => Promise<void>): O
     const unsaved = await save((_entries, revision) => {
       // Even after the counter was damaged, new work goes behind the old.
       const position = Math.max(revision, (store.get(state.unsent).at(-1)?.position ?? 0) + 1);
-      const scene = sceneOf(store.get, state, store.get(state.view).complaints);
-      const decision = decideLocally(scene, action);
+      const { complaints } = store.get(state.view);
+      const decision = decideLocally({ ...store.get(state.confirmed), complaints }, action);
       refusal = isRefusal(decision) ? decision : undefined;
       if (isRefusal(decision) || decision.length === 0) return {};
       return { put: [[action.id, { ...action, position, state: 'pending' }]] };
@@ -88,16 +91,8 @@ export function createOutbox(workspace: Workspace, sync: () => Promise<void>): O
   }
 
   return {
-    async submit(name, typed, at = now()) {
-      const { value: input, refusal } = validate(commands[name].input, typed);
-      if (refusal) return refusal;
-      return (await askFirst(name, input)) ?? enqueue(name, input, at);
-    },
-    async correct(entry, typed) {
-      const { value: input, refusal } = validate(commands[entry.name].input, typed);
-      if (refusal) return refusal;
-      return (await askFirst(entry.name, input)) ?? resend(entry, input);
-    },
+    submit: (name, typed, at = now()) => ifSound(name, typed, (input) => enqueue(name, input, at)),
+    correct: (entry, typed) => ifSound(entry.name, typed, (input) => resend(entry, input)),
     retry: (entry) => resend(entry),
     // A pending entry may have reached the server already, so it cannot be taken back.
     async discard({ id }) {

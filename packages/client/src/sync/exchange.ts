@@ -100,6 +100,7 @@ export async function exchange(workspace: Workspace): Promise<void> {
       put: reply.documents.map((document) => [document.key, document]),
       remove: reply.removed,
     }));
+    if (reply.removed.length > 0) workspace.events.emit('accessInDoubt');
     await settle(workspace, batch, reply.outcomes);
     await workspace.onContact(reply);
 

@@ -25,7 +25,7 @@ export interface Sync {
 
 export function createSync(workspace: Workspace): Sync {
   const { platform, store, state, isOnline, signal, events } = workspace;
-  const lockName = `${store.get(state.user).id}/sync`;
+  const lockName = `${workspace.userId}/sync`;
   const failure = atom<Refusal | null>(null);
   let queued: Promise<void> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;

@@ -54,7 +54,7 @@ export function useCards(filters: ComplaintFilters): Cards {
       initialPageParam: '',
       getNextPageParam: ({ next }) => next,
       enabled: needsServer && isSettled,
-      staleTime: addsOnlyClosed ? 'static' : 0,
+      meta: { isFinal: addsOnlyClosed },
       gcTime: 0,
     });
 

@@ -1,6 +1,6 @@
 import type { Session } from '@fsc/client/session';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { throttle } from 'es-toolkit';
+import { QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
+import { throttle, type ThrottledFunction } from 'es-toolkit';
 import { useStore } from 'jotai';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SessionContext } from './context';
@@ -16,6 +16,12 @@ function createQueryClient(): QueryClient {
   });
 }
 
+/** A read with `meta.isFinal` is of records that cannot change, only pass out of the user's reach. */
+function rereader(queries: QueryClient, kind: { isFinal: boolean }): ThrottledFunction<() => void> {
+  const predicate = ({ meta }: Query): boolean => Boolean(meta?.isFinal) === kind.isFinal;
+  return throttle(() => void queries.invalidateQueries({ predicate }), REREAD_AT_MOST_EVERY_MS);
+}
+
 interface Props {
   session: Session;
   children: ReactNode;
@@ -27,11 +33,17 @@ export function SessionProvider({ session, children }: Props): ReactNode {
   const [queries] = useState(createQueryClient);
 
   useEffect(() => {
-    const reread = throttle(() => void queries.invalidateQueries(), REREAD_AT_MOST_EVERY_MS);
-    const stops = [store.sub(session.profile, reread), store.sub(session.view, reread)];
+    const reread = rereader(queries, { isFinal: false });
+    const rereadFinal = rereader(queries, { isFinal: true });
+    const stops = [
+      store.sub(session.profile, reread),
+      store.sub(session.confirmed, reread),
+      session.events.on('accessInDoubt', rereadFinal),
+      reread.cancel,
+      rereadFinal.cancel,
+    ];
     return () => {
       for (const stop of stops) stop();
-      reread.cancel();
       queries.clear();
     };
   }, [queries, session, store]);
