@@ -5,7 +5,7 @@ import {
   type ComplaintFilters,
 } from '@fsc/domain/search/filters';
 import { router, useGlobalSearchParams, usePathname } from 'expo-router';
-import { useEffect, useImperativeHandle, useLayoutEffect, useRef, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, type Ref } from 'react';
 import { PAUSE_IN_TYPING_MS } from './use-settled';
 
 const COMPLAINT_PATH = /^\/complaints\/[0-9a-f-]{36}$/;
@@ -32,7 +32,8 @@ export function pushComplaint(id: string, filters: ComplaintFilters): void {
  */
 export function ListAddress({ ref, filters, onChange }: Props): null {
   const pathname = usePathname();
-  const inAddress = filterQuery(filtersIn(useGlobalSearchParams()));
+  const params = useGlobalSearchParams();
+  const inAddress = useMemo(() => filterQuery(filtersIn(params)), [params]);
   const wanted = filterQuery(filters);
   const isHome = pathname === '/';
   const carriesFilters = isHome || COMPLAINT_PATH.test(pathname);

@@ -1,8 +1,13 @@
 import type { ComplaintCard } from '@fsc/domain/complaints/document';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { NavigationAwareActivity } from 'expo-router';
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { space, useIsDesk } from '../kit/theme';
+import { RecycledCell } from './recycled-cell';
+
+/** Under two cards. Each keystroke of a search redraws all that are drawn, seen or not. */
+const DRAWN_BEYOND_EDGE = 250;
 
 interface Props {
   cards: ComplaintCard[];
@@ -43,7 +48,18 @@ export function CardList(props: Props): ReactNode {
   } as const;
 
   if (useIsDesk()) return <FlatList {...list} ref={plain} windowSize={5} maxToRenderPerBatch={4} />;
-  return <FlashList {...list} ref={recycler} maintainVisibleContentPosition={{ disabled: true }} />;
+  return (
+    // Under another screen the cards rest. A browser would also measure them all as empty there.
+    <NavigationAwareActivity hideWhenNestedAtLevel={1}>
+      <FlashList
+        {...list}
+        ref={recycler}
+        drawDistance={DRAWN_BEYOND_EDGE}
+        CellRendererComponent={RecycledCell}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </NavigationAwareActivity>
+  );
 }
 
 const styles = StyleSheet.create({ content: { paddingBottom: space.m } });

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { SetUpFirst, useNeedsSetup } from '../admin/setup';
 import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
@@ -22,7 +22,7 @@ interface Props {
 
 /** What follows the last card, or stands in for the cards when there are none. */
 export function ListEnd({ list, isFiltered, onClear, onNew }: Props): ReactNode {
-  const hasCache = useDeferredValue(useAtomValue(useSession().hasCache));
+  const hasCache = useAtomValue(useSession().hasCache);
   const isOnline = useIsOnline();
   const needsSetup = useNeedsSetup();
 

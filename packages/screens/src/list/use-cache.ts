@@ -1,9 +1,7 @@
 import type { View } from '@fsc/client/cache/replay';
 import type { ComplaintDocument } from '@fsc/domain/complaints/document';
 import { syncLimits } from '@fsc/domain/sync/protocol';
-import { orderBy } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
-import { useDeferredValue } from 'react';
 import { useSession } from '../session/context';
 
 interface Cache {
@@ -13,12 +11,22 @@ interface Cache {
   hasAllUnclosed: boolean;
 }
 
-function sortCache(byId: View['complaints']): Cache {
-  const complaints = orderBy(
-    [...byId.values()],
-    [({ closedAt }) => closedAt ?? 'unclosed', ({ resolvedAt }) => resolvedAt ?? '', 'dueAt', 'id'],
-    ['desc', 'asc'],
+function rising(one: string, other: string): number {
+  return Number(one > other) - Number(one < other);
+}
+
+function inListOrder(one: ComplaintDocument, other: ComplaintDocument): number {
+  return (
+    rising(other.closedAt ?? 'unclosed', one.closedAt ?? 'unclosed') ||
+    rising(one.resolvedAt ?? '', other.resolvedAt ?? '') ||
+    rising(one.dueAt, other.dueAt) ||
+    rising(one.id, other.id)
   );
+}
+
+function sortCache(byId: View['complaints']): Cache {
+  const complaints = [...byId.values()];
+  complaints.sort(inListOrder);
   const unclosed = complaints.filter(({ status }) => status !== 'Closed');
   return { complaints, hasAllUnclosed: unclosed.length < syncLimits.complaintsPerDevice };
 }
@@ -26,13 +34,9 @@ function sortCache(byId: View['complaints']): Cache {
 /** The list, the queues and the home pane share one sorting of each view. */
 const sorted = new WeakMap<View['complaints'], Cache>();
 
-function cacheOf(byId: View['complaints']): Cache {
+export function useCache(): Cache {
+  const byId = useAtomValue(useSession().view).complaints;
   const cache = sorted.get(byId) ?? sortCache(byId);
   sorted.set(byId, cache);
   return cache;
-}
-
-export function useCache(): Cache {
-  // The list stays mounted behind every form. Deferring it lets a save show first.
-  return cacheOf(useDeferredValue(useAtomValue(useSession().view).complaints));
 }

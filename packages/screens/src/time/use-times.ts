@@ -4,6 +4,17 @@ import { useSession } from '../session/context';
 import { useOrganisation } from '../session/state';
 import { formatDay, formatNearDay } from './format';
 
+/** Every card asks on every draw, and `Intl` is slow on a phone. */
+let lastAsked = { minuteAndZone: '', today: '' };
+
+function todayAt(now: Instant, timeZone: string): Day {
+  const minuteAndZone = now.slice(0, 16) + timeZone;
+  if (minuteAndZone !== lastAsked.minuteAndZone) {
+    lastAsked = { minuteAndZone, today: dayOf(now, timeZone) };
+  }
+  return lastAsked.today;
+}
+
 const minuteTick = atom(0);
 minuteTick.onMount = (setTick): (() => void) => {
   const timer = setInterval(() => setTick((tick) => tick + 1), MINUTE_MS);
@@ -27,7 +38,7 @@ export function useTimes(): Times {
   useAtomValue(minuteTick);
   const { timeZone } = useOrganisation();
   const now = useSession().now();
-  const today = dayOf(now, timeZone);
+  const today = todayAt(now, timeZone);
 
   return {
     now,
