@@ -1,15 +1,15 @@
 import type { Platform } from '@fsc/client/platform';
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { files } from './media/files';
 import { network } from './network';
 import { createSecrets } from './secrets';
+import { storage } from './storage';
 import { createTabs } from './tabs';
 
 export const platform: Platform = {
   serverUrl: location.origin,
   fetch: (url, init) => fetch(url, init),
   openSocket: (url) => new WebSocket(url),
-  storage: createAsyncStorage('field-service'),
+  storage,
   files,
   secrets: createSecrets(),
   tabs: createTabs(),

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Inline } from './layout';
@@ -13,7 +13,12 @@ interface Props {
   solid?: boolean;
 }
 
-export function Badge({ label, tone = 'neutral', icon, solid }: Props): ReactNode {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  solid,
+}: Props): ReactNode {
   const backgroundColor = useColours()[solid ? tone : (`${tone}Tint` as const)];
   const ink = solid ? 'onFill' : tone;
   return (
@@ -24,7 +29,7 @@ export function Badge({ label, tone = 'neutral', icon, solid }: Props): ReactNod
       </Text>
     </Inline>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from './theme';
 
 interface Props extends ViewProps {
@@ -9,8 +10,7 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 'm', grow, style, ...props }: Props): ReactNode {
-  const spacing = gap === 'none' ? undefined : { gap: space[gap] };
-  return <View {...props} style={[spacing, grow && { flex: 1, minWidth: 0 }, style]} />;
+  return <View {...props} style={[gap !== 'none' && gaps[gap], grow && styles.grow, style]} />;
 }
 
 export function Inline({
@@ -19,12 +19,13 @@ export function Inline({
   style,
   ...props
 }: Props & { wrap?: boolean }): ReactNode {
-  const flexWrap = wrap ? 'wrap' : 'nowrap';
-  return (
-    <Column
-      {...props}
-      gap={gap}
-      style={[{ flexDirection: 'row', alignItems: 'center', flexWrap }, style]}
-    />
-  );
+  return <Column {...props} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />;
 }
+
+const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
+
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});
