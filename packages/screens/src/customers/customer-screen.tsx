@@ -1,5 +1,4 @@
-import { isAdmin, mayManage } from '@fsc/domain/access/permissions';
-import { worksForCustomerOf } from '@fsc/domain/customers/permissions';
+import { isAdmin } from '@fsc/domain/access/permissions';
 import { router } from 'expo-router';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -7,7 +6,7 @@ import type { ReactNode } from 'react';
 import type { HistoryProps } from '../history/for-history';
 import { HistoryGroup } from '../history/history-group';
 import { PartialNotice } from '../history/partial-notice';
-import { ShowMore } from '../history/show-more';
+import { ShowMore } from '../kit/show-more';
 import { Button } from '../kit/button';
 import { Fact, Group, Row } from '../kit/group';
 import { useCatalogue, useUser } from '../session/state';
@@ -15,6 +14,7 @@ import { Screen } from '../shell/screen';
 import { SyncMark } from '../sync/sync-mark';
 import { UnitRow } from '../units/unit-facts';
 import { CustomerFacts } from './customer-facts';
+import { mayEditCustomer } from './edit-customer-screen';
 
 export function CustomerScreen({
   customer,
@@ -25,7 +25,7 @@ export function CustomerScreen({
 }: HistoryProps): ReactNode {
   const user = useUser();
   const region = useCatalogue('regions').get(customer.regionId);
-  const mayEdit = mayManage(user, customer) || cached.some((job) => worksForCustomerOf(user, job));
+  const mayEdit = mayEditCustomer(user, { customer, cached });
   const open = (form: string) => (): void => router.push(`/customers/${customer.id}/${form}`);
 
   return (

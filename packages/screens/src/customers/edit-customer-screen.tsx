@@ -4,9 +4,12 @@ import type { ReactNode } from 'react';
 import { Fields } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
 import { useCommandForm } from '../forms/use-command-form';
-import type { HistoryProps } from '../history/for-history';
+import type { HistoryProps, HistoryRule } from '../history/for-history';
 import { useUser } from '../session/state';
 import { CustomerFields } from './customer-fields';
+
+export const mayEditCustomer: HistoryRule = (user, { customer, cached }) =>
+  mayManage(user, customer) || cached.some((job) => worksForCustomerOf(user, job));
 
 export function EditCustomerScreen({ customer, cached }: HistoryProps): ReactNode {
   const user = useUser();

@@ -1,25 +1,29 @@
 import type { Capture } from '@fsc/client/media/files';
 import { evidenceTagLabels, evidenceTags, type Evidence } from '@fsc/domain/evidence/evidence';
 import { brokenCountLimit } from '@fsc/domain/evidence/limits';
+import { clamp } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useRef, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { captionOf, useComplaint } from '../complaint/context';
 import { useDevice } from '../device/context';
 import type { CameraControls, CameraStatus } from '../device/media';
 import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
+import { CameraFrame } from '../kit/camera-frame';
 import { Choice } from '../kit/choice';
 import { Column, Inline } from '../kit/layout';
 import { EmptyState } from '../kit/states';
 import { Screen } from '../shell/screen';
-import { CameraFrame } from './camera-frame';
 import { RecordButton } from './record-button';
 import { useLatestPosition } from './use-latest-position';
 import { useSaving } from './use-saving';
 
 const TITLE = 'Add evidence';
+/** The title, the tags and the buttons. The picture gets the rest of the window. */
+const AROUND_THE_PICTURE = 420;
 const tags = evidenceTags.map((value) => ({ value, label: evidenceTagLabels[value] }));
 const modes = [
   { value: 'photo', label: 'Photo' },
@@ -36,6 +40,7 @@ function OpenCamera(): ReactNode {
   const [recording, setRecording] = useState<AbortController>();
   const camera = useRef<CameraControls>(null);
   const { save, fail, problem, unsaved } = useSaving();
+  const height = clamp(useWindowDimensions().height - AROUND_THE_PICTURE, 200, 546);
   const isReady = status === 'ready';
   const position = useLatestPosition(isReady);
   const facts = { complaintId: complaint.id, tag };
@@ -89,9 +94,12 @@ function OpenCamera(): ReactNode {
   return (
     <Screen title={TITLE} subtitle={captionOf(complaint)} footer={footer}>
       <Column>
-        <CameraFrame status={status}>
-          <Viewfinder ref={camera} mode={mode} onStatus={setStatus} />
-        </CameraFrame>
+        <CameraFrame
+          status={status}
+          minHeight={height}
+          instead="pick from the gallery"
+          camera={<Viewfinder ref={camera} mode={mode} onStatus={setStatus} />}
+        />
         {!recording && <Choice label="Tag" options={tags} value={tag} onChange={setTag} />}
       </Column>
     </Screen>

@@ -1,3 +1,4 @@
+import type { Person } from '@fsc/domain/accounts/user';
 import type { ComplaintDocument } from '@fsc/domain/complaints/document';
 import { historyFrom, type ServiceHistory } from '@fsc/domain/history/service-history';
 import { useLocalSearchParams } from 'expo-router';
@@ -8,7 +9,9 @@ import type { ComponentType, ReactNode } from 'react';
 import { Button } from '../kit/button';
 import { EmptyState, Loading } from '../kit/states';
 import { useSession } from '../session/context';
+import { useUser } from '../session/state';
 import { useServerRead, type ServerRead } from '../session/use-server-read';
+import { RefusedScreen } from '../shell/refused-screen';
 import { Screen } from '../shell/screen';
 
 export interface HistoryProps extends ServiceHistory {
@@ -17,6 +20,11 @@ export interface HistoryProps extends ServiceHistory {
   /** The server could not be asked, so there may be more units and complaints than these. */
   isPartial: boolean;
 }
+
+export type HistoryRule = (
+  user: Person,
+  history: Pick<HistoryProps, 'customer' | 'cached'>,
+) => boolean;
 
 const subjects = {
   customers: { title: 'Customer', key: 'customerId' },
@@ -45,12 +53,14 @@ function Unread({ refusal, retry }: ServerRead<ServiceHistory>): ReactNode {
 export function forHistory(
   kind: keyof typeof subjects,
   HistoryScreen: ComponentType<HistoryProps>,
+  mayOpen: HistoryRule = () => true,
 ): ComponentType {
   const { title, key } = subjects[kind];
 
   return function HistoryRoute(): ReactNode {
     const { id } = useLocalSearchParams<{ id: string }>();
     const { complaints } = useAtomValue(useSession().view);
+    const user = useUser();
     const read = useServerRead<ServiceHistory>(`/api/${kind}/${encodeURIComponent(id)}`);
     const cached = [...complaints.values()].filter((complaint) => complaint[key] === id);
     const history = historyFrom(cached, read.data);
@@ -62,6 +72,8 @@ export function forHistory(
         </Screen>
       );
     }
+    if (!mayOpen(user, { ...history, cached })) return <RefusedScreen title={title} />;
+
     const isPartial = !read.data && read.refusal !== undefined && read.refusal.status !== 403;
     return <HistoryScreen key={id} {...history} cached={cached} isPartial={isPartial} />;
   };

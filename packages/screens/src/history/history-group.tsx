@@ -15,7 +15,7 @@ import { Tap } from '../kit/tap';
 import { Detail, Text } from '../kit/text';
 import { useCatalogue } from '../session/state';
 import { useTimes } from '../time/use-times';
-import { ShowMore } from './show-more';
+import { ShowMore } from '../kit/show-more';
 
 function Entry({ record, unit }: { record: ServiceRecord; unit?: ProductUnit }): ReactNode {
   const { id, category, status, createdAt, resolvedAt, parts, swaps, mayOpen } = record;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Tap } from './tap';
 import { Text } from './text';
@@ -17,9 +17,13 @@ interface Props<Key extends string> {
   onSelect: (key: Key) => void;
 }
 
-/** Every tab stays in sight: on a narrow phone or with large text, they wrap. */
+/** The width that a label needs, on average, at the usual text size. */
+const LABEL_WIDTH = 54;
+
+/** Every tab stays in sight, so large text enlarges the labels only as far as one row has room. */
 export function Tabs<Key extends string>({ tabs, selected, onSelect }: Props<Key>): ReactNode {
   const colours = useColours();
+  const roomToGrow = Math.max(1, useWindowDimensions().width / (tabs.length * LABEL_WIDTH));
   return (
     <View role="tablist" style={[styles.list, { borderBottomColor: colours.line }]}>
       {tabs.map(({ key, label, icon }) => {
@@ -34,7 +38,12 @@ export function Tabs<Key extends string>({ tabs, selected, onSelect }: Props<Key
             style={[styles.tab, isSelected && { borderBottomColor: colours.accent }]}
           >
             <Icon glyph={icon} colour={colour} size={20} />
-            <Text kind="caption" colour={colour} style={styles.label}>
+            <Text
+              kind="caption"
+              colour={colour}
+              maxFontSizeMultiplier={roomToGrow}
+              style={styles.label}
+            >
               {label}
             </Text>
           </Tap>

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { ClaimAdvice } from '../claims/claim-advice';
 import { HeldWorkSection } from '../held-work/held-work-section';
 import { ReportButton } from '../report/report-button';
-import { MoveComplaintRow } from '../units/move-complaint';
 import { ReviewPanel } from '../review/review-panel';
 import { ComplaintSection } from './complaint-section';
 import { HistorySection } from './history-section';
+import { MoveComplaintRow } from './move-complaint-row';
 import { SiteSections } from './site-sections';
 
 export function OverviewTab(): ReactNode {

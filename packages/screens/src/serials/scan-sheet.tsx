@@ -1,7 +1,6 @@
 import { readLabel, type LabelReading } from '@fsc/domain/labels/read-label';
 import { whenSteady } from '@fsc/domain/labels/steady';
 import { compact, uniq } from 'es-toolkit';
-import CameraOff from 'lucide-react-native/icons/camera-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -11,45 +10,30 @@ import type { ScannerProps } from '../device/scanner';
 import { Badge } from '../kit/badge';
 import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
+import { CameraFrame } from '../kit/camera-frame';
 import { Sheet } from '../kit/sheet';
-import { EmptyState, Loading } from '../kit/states';
 import { Detail } from '../kit/text';
-import { radius, space, useColours } from '../kit/theme';
+import { space } from '../kit/theme';
 
-const problems: Partial<Record<CameraStatus, { title: string; text: string }>> = {
-  denied: {
-    title: 'Camera not allowed',
-    text: 'Allow the camera in settings to scan, or type the serial.',
-  },
-  unavailable: {
-    title: 'The scanner did not start',
-    text: 'Close any other app that uses the camera, or type the serial.',
-  },
-};
-
-/** The scanner stays mounted behind a problem, so it starts as soon as the camera is allowed. */
 function Viewfinder({
   onRead,
   onClose,
 }: Pick<ScannerProps & Props, 'onRead' | 'onClose'>): ReactNode {
   const { Scanner } = useDevice();
-  const backgroundColor = useColours().ground;
   const [status, setStatus] = useState<CameraStatus>('starting');
   const [hasTorch, setHasTorch] = useState(false);
   const [torch, setTorch] = useState(false);
-  const problem = problems[status];
 
   return (
-    <View style={[styles.viewfinder, { backgroundColor }]}>
-      <View style={[StyleSheet.absoluteFill, problem && styles.hidden]}>
+    <CameraFrame
+      status={status}
+      minHeight="56%"
+      instead="type the serial"
+      remedy={<Button label="Type the serial" onPress={onClose} />}
+      camera={
         <Scanner torch={torch} onTorchFound={setHasTorch} onRead={onRead} onStatus={setStatus} />
-      </View>
-      {status === 'starting' && <Loading label="Starting the camera" />}
-      {problem && (
-        <EmptyState icon={CameraOff} {...problem}>
-          <Button label="Type the serial" onPress={onClose} />
-        </EmptyState>
-      )}
+      }
+    >
       {status === 'ready' && (
         <View style={styles.overlay}>
           <Badge label="Point the camera at the barcode" />
@@ -62,7 +46,7 @@ function Viewfinder({
           )}
         </View>
       )}
-    </View>
+    </CameraFrame>
   );
 }
 
@@ -118,13 +102,6 @@ export function ScanSheet({ title, onAccept, onClose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  viewfinder: {
-    minHeight: '56%',
-    justifyContent: 'center',
-    borderRadius: radius.group,
-    overflow: 'hidden',
-  },
-  hidden: { opacity: 0 },
   overlay: {
     position: 'absolute',
     bottom: space.m,

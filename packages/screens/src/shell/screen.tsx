@@ -6,7 +6,7 @@ import { Column, Inline } from '../kit/layout';
 import { Page, type PageProps } from '../kit/page';
 import { Tap } from '../kit/tap';
 import { Detail, Heading, Text } from '../kit/text';
-import { size, space, useIsDesk } from '../kit/theme';
+import { size, space, useIsDesk, useIsShort } from '../kit/theme';
 import { useOrganisation } from '../session/state';
 import { SyncLine } from '../sync/sync-line';
 import { useGoBack } from './use-go-back';
@@ -50,6 +50,30 @@ function TopBar({ back }: Pick<ScreenProps, 'back'>): ReactNode {
   );
 }
 
+/** The subtitle has its own line, so that a long name never pushes the buttons down. */
+function Titles({
+  title,
+  subtitle,
+  actions,
+}: Pick<ScreenProps, 'title' | 'subtitle' | 'actions'>): ReactNode {
+  const isShort = useIsShort();
+  return (
+    <Column gap="none" style={styles.titles}>
+      <Inline wrap style={styles.spread}>
+        <Heading level={1} kind={isShort ? 'heading' : 'title'} numberOfLines={2}>
+          {title}
+        </Heading>
+        {actions ? (
+          <Inline wrap style={styles.actions}>
+            {actions}
+          </Inline>
+        ) : null}
+      </Inline>
+      {subtitle ? <Detail numberOfLines={2}>{subtitle}</Detail> : null}
+    </Column>
+  );
+}
+
 /** A screen behind sign-in: Back, the sync line and a large title over a page. */
 export function Screen({
   title,
@@ -66,19 +90,7 @@ export function Screen({
       bar={<TopBar back={back} />}
       header={
         <Column gap="s">
-          <Inline wrap style={[styles.spread, styles.titleRow]}>
-            <Column gap="none" style={styles.titles}>
-              <Heading level={1} kind="title" numberOfLines={2}>
-                {title}
-              </Heading>
-              {subtitle ? <Detail numberOfLines={2}>{subtitle}</Detail> : null}
-            </Column>
-            {actions ? (
-              <Inline wrap style={styles.titles}>
-                {actions}
-              </Inline>
-            ) : null}
-          </Inline>
+          <Titles title={title} subtitle={subtitle} actions={actions} />
           {header}
         </Column>
       }
@@ -90,6 +102,6 @@ const styles = StyleSheet.create({
   back: { flexDirection: 'row', alignItems: 'center', marginLeft: -space.s, paddingRight: space.m },
   deskBar: { minHeight: space.m },
   spread: { justifyContent: 'space-between' },
-  titleRow: { minHeight: size.target },
-  titles: { flexShrink: 1 },
+  titles: { minHeight: size.target, justifyContent: 'center' },
+  actions: { flexShrink: 1 },
 });

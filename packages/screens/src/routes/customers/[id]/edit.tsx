@@ -1,4 +1,4 @@
-import { EditCustomerScreen } from '../../../customers/edit-customer-screen';
+import { EditCustomerScreen, mayEditCustomer } from '../../../customers/edit-customer-screen';
 import { forHistory } from '../../../history/for-history';
 
-export default forHistory('customers', EditCustomerScreen);
+export default forHistory('customers', EditCustomerScreen, mayEditCustomer);

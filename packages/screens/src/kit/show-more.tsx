@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Row } from '../kit/group';
+import { Row } from './group';
 
 const SHOWN_AT_A_TIME = 20;
 

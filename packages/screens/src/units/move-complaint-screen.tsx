@@ -1,31 +1,14 @@
-import { supervises } from '@fsc/domain/access/permissions';
-import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { SiteSearch } from '../complaint-form/site-search';
-import { captionOf, useComplaint, useMay } from '../complaint/context';
+import { captionOf, useComplaint } from '../complaint/context';
 import { Fields, TextField } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
 import { useCommandForm } from '../forms/use-command-form';
 import { useField } from '../forms/use-field';
 import { Group, Row } from '../kit/group';
 import { useSession } from '../session/context';
-
-export function MoveComplaintRow(): ReactNode {
-  const { id } = useComplaint();
-  return (
-    useMay(supervises) && (
-      <Row
-        title="Move to another unit"
-        icon={ArrowRightLeft}
-        colour="accent"
-        onPress={() => router.push(`/complaints/${id}/move`)}
-      />
-    )
-  );
-}
 
 function RightUnit(): ReactNode {
   const serialNo = useField<string>('serialNo');
