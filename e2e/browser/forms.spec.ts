@@ -72,3 +72,15 @@ test('a screen that crashes says what to do, and the rest of the app goes on', a
   await tap(phone, 'Back');
   await expect(status(phone)).toContainText('In-Progress');
 });
+
+test('a picker keeps up with quick typing', async ({ open }) => {
+  const phone = await open('technician', { path: `/complaints/${job}/parts/new` });
+  await tap(phone, /^Part: /);
+  for (let round = 0; round < 6; round += 1) {
+    await field(phone, 'Search').pressSequentially('cfuz');
+    for (let key = 0; key < 4; key += 1) await phone.keyboard.press('Backspace');
+  }
+  await field(phone, 'Search').pressSequentially('fuse');
+  await tap(phone, /^DC fuse/);
+  await expect(button(phone, 'Part: DC fuse, 15 A')).toBeVisible();
+});

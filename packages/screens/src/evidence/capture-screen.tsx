@@ -16,6 +16,7 @@ import { CameraFrame } from '../kit/camera-frame';
 import { Choice } from '../kit/choice';
 import { Column, Inline } from '../kit/layout';
 import { EmptyState } from '../kit/states';
+import { useIsShort } from '../kit/theme';
 import { Screen } from '../shell/screen';
 import { RecordButton } from './record-button';
 import { useLatestPosition } from './use-latest-position';
@@ -41,6 +42,7 @@ function OpenCamera(): ReactNode {
   const camera = useRef<CameraControls>(null);
   const { save, fail, problem, unsaved } = useSaving();
   const height = clamp(useWindowDimensions().height - AROUND_THE_PICTURE, 200, 546);
+  const isShort = useIsShort();
   const isReady = status === 'ready';
   const position = useLatestPosition(isReady);
   const facts = { complaintId: complaint.id, tag };
@@ -74,7 +76,7 @@ function OpenCamera(): ReactNode {
           <Column grow>
             <Choice label="Kind" options={modes} value={mode} onChange={setMode} />
           </Column>
-          <Button label="Gallery" icon={Images} onPress={pick} />
+          <Button label="Gallery" icon={Images} iconOnly={isShort} onPress={pick} />
         </Inline>
       )}
       {mode === 'video' ? (

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { Fragment, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import type { Option } from './choice';
 import { Row } from './group';
 import { Icon } from './icon';
@@ -40,6 +39,7 @@ function ShortList({ options, renderOption }: ListProps): ReactNode {
   );
 }
 
+/** Not a FlashList, which throws when quick typing removes rows that it is still measuring. */
 function SearchableList({ options, renderOption }: ListProps): ReactNode {
   const [query, setQuery] = useState('');
   const matches = useMatches(options, useDeferredValue(query));
@@ -47,10 +47,11 @@ function SearchableList({ options, renderOption }: ListProps): ReactNode {
     <>
       <SearchBox label="Search" value={query} onChangeText={setQuery} />
       <View style={[styles.fill, styles.edgeToEdge]}>
-        <FlashList
+        <FlatList
           data={matches}
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
+          initialNumToRender={15}
+          windowSize={5}
           keyExtractor={(option) => option.value}
           ListEmptyComponent={<Row title="Nothing matches" colour="neutral" />}
           renderItem={({ item }) => renderOption(item)}

@@ -15,11 +15,11 @@ export function OverviewTab(): ReactNode {
       <HeldWorkSection />
       <ClaimAdvice />
       <ComplaintSection />
-      <ReportButton />
       <SiteSections>
         <MoveComplaintRow />
       </SiteSections>
       <HistorySection />
+      <ReportButton />
     </>
   );
 }

@@ -43,7 +43,7 @@ export function WhenFields(): ReactNode {
   const missesDue = canMeetDue && chosen !== undefined && chosen > wallTimeOf(dueAt, timeZone);
   return (
     <>
-      <Labelled label="When" error={error}>
+      <Labelled label="When" error={error && !chosen ? 'Choose a date and a time' : error}>
         <Choice label="When" options={options} value={chosen} onChange={choose} />
       </Labelled>
       <DateField name="day" label="Date" />
