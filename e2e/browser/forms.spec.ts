@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { complaintId, newLog } from '../support/sample';
 import { button, choose, drawSignature, field, openTab, status, tap, text } from './actions';
@@ -73,7 +74,15 @@ test('a screen that crashes says what to do, and the rest of the app goes on', a
   await expect(status(phone)).toContainText('In-Progress');
 });
 
-test('a picker keeps up with quick typing', async ({ open }) => {
+test('a picker keeps up with quick typing', async ({ open, server }) => {
+  const admin = await server.as('admin');
+  for (const size of [4, 6, 10]) {
+    await admin.command('savePart', {
+      id: randomUUID(),
+      code: `GLAND-${size}`,
+      name: `Cable gland, ${size} mm`,
+    });
+  }
   const phone = await open('technician', { path: `/complaints/${job}/parts/new` });
   await tap(phone, /^Part: /);
   for (let round = 0; round < 6; round += 1) {

@@ -1,11 +1,10 @@
 import { importKinds } from '@fsc/domain/transfers/kinds';
-import { FlashList } from '@shopify/flash-list';
 import { sortBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Badge } from '../kit/badge';
 import { Button } from '../kit/button';
 import type { Option } from '../kit/choice';
@@ -35,10 +34,11 @@ function inListOrder(rows: ListedRow[]): ListedRow[] {
 function Rows({ path, rows }: { path: string; rows: readonly ListedRow[] }): ReactNode {
   const backgroundColor = useColours().surface;
   return (
-    <FlashList
+    <FlatList
       data={rows}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={15}
+      windowSize={5}
       contentContainerStyle={styles.list}
       keyExtractor={(row) => row.value}
       renderItem={({ item, index }) => (

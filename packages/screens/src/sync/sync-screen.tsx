@@ -75,7 +75,7 @@ export function SyncScreen(): ReactNode {
       {pending.count + stuck.count + troubles === 0 && (
         <EmptyState
           icon={CloudCheck}
-          title="Nothing is waiting"
+          title="Nothing left to send"
           text="All your work has reached the server."
         />
       )}
