@@ -4,9 +4,10 @@ import type { ImportReport, RowOutcome } from '@fsc/domain/transfers/report';
 import { counted } from '@fsc/domain/words';
 import { compact, partition } from 'es-toolkit';
 import Download from 'lucide-react-native/icons/download';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Badge } from '../kit/badge';
 import { Fact, Group, Row } from '../kit/group';
+import { ShowMore } from '../kit/show-more';
 import type { Tone } from '../kit/theme';
 import { useSaveCsv } from './use-save-csv';
 
@@ -22,30 +23,6 @@ const outcomes: { outcome: RowOutcome; label: string; tone: Tone }[] = [
   { outcome: 'skipped', label: 'Skipped', tone: 'neutral' },
 ];
 
-const FIRST_SHOWN = 20;
-
-interface ListProps<Item> {
-  items: Item[];
-  renderItem: (item: Item, index: number) => ReactNode;
-}
-
-function LongList<Item>({ items, renderItem }: ListProps<Item>): ReactNode {
-  const [shown, setShown] = useState(FIRST_SHOWN);
-  const left = (items.length - shown).toLocaleString('en-US');
-  return (
-    <>
-      {items.slice(0, shown).map(renderItem)}
-      {items.length > shown && (
-        <Row
-          title={`Show more (${left} left)`}
-          colour="accent"
-          onPress={() => setShown(shown + 200)}
-        />
-      )}
-    </>
-  );
-}
-
 export function ErrorList({ kind, report }: Props): ReactNode {
   const saveCsv = useSaveCsv();
   const { errors, errorCount } = report;
@@ -58,18 +35,17 @@ export function ErrorList({ kind, report }: Props): ReactNode {
 
   return (
     <Group title={counted(errorCount, 'error')}>
-      <LongList
-        items={errors}
-        renderItem={({ row, column, value, message }, index) => (
+      <ShowMore items={errors}>
+        {({ row, column, value, message }) => (
           <Row
-            key={index}
+            key={`${row}/${column}/${message}`}
             title={compact([`Row ${row}`, column && labelOfColumn(kind, column), value]).join(
               ' · ',
             )}
             detail={message}
           />
         )}
-      />
+      </ShowMore>
       <Row title="Download the errors" icon={Download} colour="accent" onPress={download} />
     </Group>
   );
@@ -87,9 +63,8 @@ export function RowList({ report }: Pick<Props, 'report'>): ReactNode {
         ))}
       </Group>
       <Group title="Rows">
-        <LongList
-          items={notedFirst}
-          renderItem={({ row, key, outcome, note }) => {
+        <ShowMore items={notedFirst}>
+          {({ row, key, outcome, note }) => {
             const look = outcomes.find((candidate) => candidate.outcome === outcome);
             return (
               <Row
@@ -100,7 +75,7 @@ export function RowList({ report }: Pick<Props, 'report'>): ReactNode {
               />
             );
           }}
-        />
+        </ShowMore>
       </Group>
     </>
   );
@@ -124,12 +99,9 @@ export function PasswordList({ report: { passwords } }: Pick<Props, 'report'>): 
         colour="accent"
         onPress={download}
       />
-      <LongList
-        items={passwords}
-        renderItem={({ username, password }) => (
-          <Fact key={username} label={username} value={password} />
-        )}
-      />
+      <ShowMore items={passwords}>
+        {({ username, password }) => <Fact key={username} label={username} value={password} />}
+      </ShowMore>
     </Group>
   );
 }
