@@ -1,5 +1,5 @@
 import type { Storage } from '@fsc/client/platform';
-import { createStore, delMany, getMany, keys, promisifyRequest, setMany } from 'idb-keyval';
+import { createStore, delMany, getMany, promisifyRequest, setMany } from 'idb-keyval';
 
 const MOST_READ_ONE_BY_ONE = 20;
 
@@ -20,7 +20,11 @@ function getAsRange(wanted: string[]): Promise<(string | undefined)[]> {
 }
 
 export const storage: Storage = {
-  getAllKeys: () => keys<string>(store),
+  async getAllKeys(prefix = '') {
+    const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+    const keys = await store('readonly', (table) => promisifyRequest(table.getAllKeys(range)));
+    return keys.filter((key) => typeof key === 'string');
+  },
   async getMany(wanted) {
     const isFew = wanted.length <= MOST_READ_ONE_BY_ONE;
     const values = await (isFew ? getMany<string>(wanted, store) : getAsRange(wanted));

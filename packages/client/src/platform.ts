@@ -2,7 +2,8 @@ import type { Files } from './media/files';
 
 /** The part of async-storage that the client uses. `setMany` is atomic. */
 export interface Storage {
-  getAllKeys: () => Promise<string[]>;
+  /** Given a prefix, it may leave out the keys that do not begin with it. */
+  getAllKeys: (prefix?: string) => Promise<string[]>;
   getMany: (keys: string[]) => Promise<Record<string, string | null>>;
   setMany: (entries: Record<string, string>) => Promise<void>;
   removeMany: (keys: string[]) => Promise<void>;

@@ -45,7 +45,7 @@ export function openFolder<Value>(storage: Storage, name: string): Folder<Value>
       return Number(stored[revisionKey]) || 0;
     },
     async listKeys() {
-      const keys = await storage.getAllKeys();
+      const keys = await storage.getAllKeys(prefix);
       return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
     },
     read,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { type, useColours, type Colour } from './theme';
 
 interface Props extends TextProps {
@@ -15,10 +15,12 @@ export function Text({
   style,
   ...props
 }: Props): ReactNode {
-  const colours = useColours();
-  const look = { color: colours[colour], flexShrink: 1 };
+  const color = useColours()[colour];
   return (
-    <NativeText {...props} style={[type[kind], look, centred && { textAlign: 'center' }, style]} />
+    <NativeText
+      {...props}
+      style={[styles[kind], styles.text, centred && styles.centred, { color }, style]}
+    />
   );
 }
 
@@ -30,3 +32,9 @@ export function Detail(props: Props): ReactNode {
 export function Heading({ level, ...props }: Props & { level: 1 | 2 }): ReactNode {
   return <Text role="heading" aria-level={level} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  ...type,
+  text: { flexShrink: 1 },
+  centred: { textAlign: 'center' },
+});

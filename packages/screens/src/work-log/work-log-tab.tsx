@@ -2,7 +2,7 @@ import { readingOf, workLogLabels, type WorkLog } from '@fsc/domain/work-logs/wo
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useComplaint, useMay, useNameOf } from '../complaint/context';
 import { Badge } from '../kit/badge';
 import { Button } from '../kit/button';
@@ -13,8 +13,7 @@ import { Detail, Text } from '../kit/text';
 import { SyncMark } from '../sync/sync-mark';
 import { useTimes } from '../time/use-times';
 
-function Entry({ log }: { log: WorkLog }): ReactNode {
-  const nameOf = useNameOf();
+const Entry = memo(function Entry({ log, author }: { log: WorkLog; author: string }): ReactNode {
   const { moment } = useTimes();
   return (
     <Cell gap="xs">
@@ -31,14 +30,15 @@ function Entry({ log }: { log: WorkLog }): ReactNode {
       {log.type === 'test' && <Text kind="strong">{readingOf(log)}</Text>}
       {log.text ? <Text selectable>{log.text}</Text> : null}
       <Detail>
-        {nameOf(log.authorId)} · {moment(log.createdAt)}
+        {author} · {moment(log.createdAt)}
       </Detail>
     </Cell>
   );
-}
+});
 
 export function WorkLogTab(): ReactNode {
   const { id, workLogs } = useComplaint();
+  const nameOf = useNameOf();
   const addButton = useMay() && (
     <Button label="Add entry" icon={Plus} onPress={() => router.push(`/complaints/${id}/log`)} />
   );
@@ -59,7 +59,7 @@ export function WorkLogTab(): ReactNode {
       {addButton}
       <Group>
         {workLogs.toReversed().map((log) => (
-          <Entry key={log.id} log={log} />
+          <Entry key={log.id} log={log} author={nameOf(log.authorId)} />
         ))}
       </Group>
     </>
