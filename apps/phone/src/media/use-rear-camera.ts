@@ -36,10 +36,11 @@ export function useRearCamera(onStatus: ViewfinderProps['onStatus']): RearCamera
 
   useAskOnce(camera, true);
 
+  const hasCamera = device !== undefined;
   useEffect(() => {
     if (!camera.hasPermission) onStatus('denied');
-    else onStatus(device ? 'starting' : 'unavailable');
-  }, [camera.hasPermission, device, onStatus]);
+    else onStatus(hasCamera ? 'starting' : 'unavailable');
+  }, [camera.hasPermission, hasCamera, onStatus]);
 
   return {
     device: camera.hasPermission ? device : undefined,
