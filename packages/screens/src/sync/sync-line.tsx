@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps, ReactNode } from 'react';
 import { Badge } from '../kit/badge';
 import { Tap } from '../kit/tap';
+import { radius } from '../kit/theme';
 import { useSession } from '../session/context';
 import { useIsOnline } from '../session/state';
 import { useTimes } from '../time/use-times';
@@ -41,7 +42,10 @@ export function SyncLine(): ReactNode {
   const unsent = useUnsent();
   const syncedAt = useTimes().clock(useAtomValue(session.profile).serverTime);
   return (
-    <Tap onPress={() => router.navigate('/sync')} style={{ alignItems: 'center' }}>
+    <Tap
+      onPress={() => router.navigate('/sync')}
+      style={{ alignItems: 'center', borderRadius: radius.capsule }}
+    >
       <Badge {...summarise(unsent, useSyncTroubleCount(), useIsOnline(), syncedAt)} />
     </Tap>
   );

@@ -1,0 +1,75 @@
+import { expect, type Page } from '@playwright/test';
+import { complaintId } from '../support/sample';
+import {
+  button,
+  choose,
+  drawSignature,
+  expectAllSent,
+  field,
+  openTab,
+  syncLine,
+  tap,
+  text,
+} from './actions';
+import { test } from './fixtures';
+import { goOffline, goOnline } from './network';
+
+/** Renames every command on its way, so that the real server refuses it. */
+function spoilCommands(page: Page) {
+  return page.route('**/api/sync', (route) => {
+    const request = route.request().postDataJSON();
+    for (const command of request.commands ?? []) command.name = 'unheardOf';
+    return route.continue({ postData: JSON.stringify(request) });
+  });
+}
+
+test('a refused edit and complaint are corrected, and a refused signature is discarded', async ({
+  open,
+  server,
+}) => {
+  const job = complaintId('open');
+  const phone = await open('technician', { path: `/complaints/${job}?tab=sign-off` });
+  await goOffline(phone);
+  await tap(phone, 'Take sign-off');
+  await drawSignature(phone);
+  await tap(phone, 'Save signature');
+  await openTab(phone, 'Overview');
+  await tap(phone, 'Edit complaint');
+  await field(phone, 'Description').fill('One string gives nothing');
+  await tap(phone, 'Save');
+  await expect(button(phone, 'Edit complaint')).toBeVisible();
+  await tap(phone, 'Back');
+  await tap(phone, 'New complaint');
+  await field(phone, 'Find a customer or unit').fill('sunita');
+  await tap(phone, /^Sunita Joshi/);
+  await choose(phone, 'Damage');
+  await field(phone, 'Description').fill('The casing is cracked too');
+  await tap(phone, 'Save complaint');
+  await expect(button(phone, 'Edit complaint')).toBeVisible();
+
+  await spoilCommands(phone);
+  await goOnline(phone);
+  await expect(syncLine(phone)).toHaveText('Needs attention (3)');
+  await phone.unrouteAll({ behavior: 'wait' });
+  await syncLine(phone).click();
+  await expect(text(phone, 'Discard it and take the sign-off again')).toBeVisible();
+
+  await button(phone, 'Correct').first().click();
+  await expect(field(phone, 'Description')).toHaveValue('One string gives nothing');
+  await field(phone, 'Description').fill('String 2 gives nothing');
+  await tap(phone, 'Save');
+  await expect(button(phone, 'Correct')).toHaveCount(1);
+  await tap(phone, 'Correct');
+  await expect(button(phone, 'New unit for this customer')).toBeVisible();
+  await tap(phone, 'Save complaint');
+  await expect(syncLine(phone)).toHaveText('Needs attention (1)');
+  await tap(phone, 'Discard');
+  await tap(phone, 'Discard for good');
+
+  await expectAllSent(phone);
+  expect(await (await server.as('supervisor')).complaint(job)).toMatchObject({
+    description: 'String 2 gives nothing',
+    signOffs: [],
+    history: expect.arrayContaining([expect.objectContaining({ category: 'damage' })]),
+  });
+});
