@@ -1,6 +1,7 @@
 import { filterQuery, type ComplaintFilters } from '@fsc/domain/search/filters';
 import { xor } from 'es-toolkit';
 import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -10,9 +11,11 @@ import { BulkAssign } from '../assign/bulk-assign';
 import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
 import { Inline } from '../kit/layout';
+import { Loading } from '../kit/states';
 import { useIsDesk } from '../kit/theme';
 import { QueueTiles } from '../queues/queue-tiles';
 import { useRunsDesk } from '../queues/use-queues';
+import { useSession } from '../session/context';
 import { useIsOnline } from '../session/state';
 import { Screen } from '../shell/screen';
 import { ExportButton } from '../transfers/export-button';
@@ -32,6 +35,7 @@ export const ComplaintList = memo(function ComplaintList(): ReactNode {
   const { cards } = list;
   const query = filterQuery(filters);
   const isOnline = useIsOnline();
+  const hasCache = useAtomValue(useSession().hasCache);
   const isDesk = useIsDesk();
   const runsDesk = useRunsDesk();
 
@@ -90,39 +94,43 @@ export const ComplaintList = memo(function ComplaintList(): ReactNode {
           </>
         }
       >
-        <CardList
-          cards={cards}
-          scrollKey={query}
-          onEndReached={list.onEndReached}
-          header={
-            <>
-              {runsDesk && (
-                <View style={{ display: filters.q ? 'none' : 'flex' }}>
-                  <QueueTiles chosen={filters.queue} onChange={setFilters} />
-                </View>
-              )}
-              <Inline wrap style={{ rowGap: 0 }}>
-                <FilterChips filters={filters} example={cards[0]} onChange={setFilters} />
-              </Inline>
-            </>
-          }
-          renderCard={(card) => (
-            <Card
-              complaint={card}
-              isChecked={checkedIds?.includes(card.id)}
-              onPress={checkedIds ? toggle : open}
-              openCardRef={openCard}
-            />
-          )}
-          footer={
-            <ListEnd
-              list={list}
-              isFiltered={query !== ''}
-              onClear={() => setFilters({})}
-              onNew={logComplaint}
-            />
-          }
-        />
+        {isOnline && !hasCache ? (
+          <Loading label="Fetching your complaints" />
+        ) : (
+          <CardList
+            cards={cards}
+            scrollKey={query}
+            onEndReached={list.onEndReached}
+            header={
+              <>
+                {runsDesk && (
+                  <View style={{ display: filters.q ? 'none' : 'flex' }}>
+                    <QueueTiles chosen={filters.queue} onChange={setFilters} />
+                  </View>
+                )}
+                <Inline wrap style={{ rowGap: 0 }}>
+                  <FilterChips filters={filters} example={cards[0]} onChange={setFilters} />
+                </Inline>
+              </>
+            }
+            renderCard={(card) => (
+              <Card
+                complaint={card}
+                isChecked={checkedIds?.includes(card.id)}
+                onPress={checkedIds ? toggle : open}
+                openCardRef={openCard}
+              />
+            )}
+            footer={
+              <ListEnd
+                list={list}
+                isFiltered={query !== ''}
+                onClear={() => setFilters({})}
+                onNew={logComplaint}
+              />
+            }
+          />
+        )}
       </Screen>
       <SkipLink
         label="Return to the list"

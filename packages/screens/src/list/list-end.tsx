@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -7,9 +6,8 @@ import { SetUpFirst, useNeedsSetup } from '../admin/setup';
 import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
 import { Column } from '../kit/layout';
-import { EmptyState, Loading } from '../kit/states';
+import { EmptyState } from '../kit/states';
 import { Detail } from '../kit/text';
-import { useSession } from '../session/context';
 import { useIsOnline } from '../session/state';
 import type { Cards } from './use-cards';
 
@@ -22,11 +20,9 @@ interface Props {
 
 /** What follows the last card, or stands in for the cards when there are none. */
 export function ListEnd({ list, isFiltered, onClear, onNew }: Props): ReactNode {
-  const hasCache = useAtomValue(useSession().hasCache);
   const isOnline = useIsOnline();
   const needsSetup = useNeedsSetup();
 
-  if (isOnline && !hasCache) return <Loading label="Fetching your complaints" />;
   if (list.cards.length === 0 && !isFiltered) {
     if (needsSetup) return <SetUpFirst />;
     return (
