@@ -3,7 +3,8 @@ create extension if not exists btree_gin;
 -- The list is newest first, for each kind of scope.
 create index complaints_newest on complaints (created_at, id);
 create index complaints_newest_by_region on complaints (region_id, created_at, id);
-create index complaints_newest_by_assignee on complaints (assignee_id, created_at, id);
+-- With the region here too, a supervisor's filter by assignee needs no second index.
+create index complaints_newest_by_assignee on complaints (assignee_id, created_at, id, region_id);
 create index complaints_newest_by_creator on complaints (created_by, created_at, id);
 
 -- The queues hold only unclosed complaints, which stay few however many are closed.

@@ -87,7 +87,7 @@ function searchPlans(
       select found.*
       from (select ${hit}, c.closed, c.text from ${rows} ${newestFirst} limit ${scanned}) c,
         lateral (${complaintOfHit} offset 0) found
-      where ${inState} and ${holdsTerm(sql`c.text`, term)} ${newestPage}`,
+      where ${allOf([inState, q && holdsTerm(sql`c.text`, term)])} ${newestPage}`,
     byIndex: sql`
       select found.*
       from (
@@ -113,9 +113,12 @@ export async function findPage(
     return page;
   }
 
-  if (!query.q || coversFew(reader, query)) return pageOf(walkComplaints(reader, query, moment));
+  // No index of complaints answers these in order, so the newest rows are tried first.
+  const isSought = query.q || query.visitFrom || query.visitTo || query.modelId;
+  if (!isSought || coversFew(reader, query)) return pageOf(walkComplaints(reader, query, moment));
 
   const { amongNewest, byIndex } = searchPlans(reader, query, moment);
   const page = await pageOf(amongNewest);
-  return page.next ? page : pageOf(byIndex);
+  if (page.next) return page;
+  return pageOf(query.q ? byIndex : walkComplaints(reader, query, moment));
 }
