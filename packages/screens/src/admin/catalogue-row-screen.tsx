@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import { ChoiceField, Fields } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
-import { useForm } from '../forms/use-form';
+import { useDraftedForm } from '../forms/use-drafted-form';
 import { useNewId } from '../forms/use-new-id';
 import { useSession } from '../session/context';
 import { useCatalogue } from '../session/state';
@@ -22,7 +22,8 @@ function Editor({ section, row }: CatalogueProps & { row?: Catalogues[CatalogueN
   const { send } = useSession();
   const id = useNewId();
   const goBack = useGoBack();
-  const form = useForm({
+  const form = useDraftedForm({
+    draft: `${section.command}/${row?.id ?? 'new'}`,
     defaults: row ?? { id },
     send: (values) => send(section.command, section.toInput?.(values) ?? values),
     onSaved() {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Fields, TextField } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
-import { useForm } from '../forms/use-form';
+import { useDraftedForm } from '../forms/use-drafted-form';
 import { useNewId } from '../forms/use-new-id';
 import { useSession } from '../session/context';
 import { ConnectionNotice } from './connection-notice';
@@ -15,7 +15,8 @@ export function NewUserScreen(): ReactNode {
   const { retry: reread } = useAccounts();
   const id = useNewId();
   const { password, issue, forget } = useTemporaryPassword(id);
-  const form = useForm({
+  const form = useDraftedForm({
+    draft: 'createUser',
     defaults: { name: '', externalId: '', role: 'technician' },
     // If the signal drops between the two, saving again finds the user and issues the password.
     send: async (values) => (await send('createUser', { ...values, id })) ?? issue(),

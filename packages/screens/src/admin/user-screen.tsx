@@ -1,11 +1,10 @@
 import type { Account } from '@fsc/domain/accounts/account';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import { ChoiceField, Fields, TextField } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
-import { editsOf } from '../forms/use-drafted-form';
-import { useForm, type Values } from '../forms/use-form';
+import { useDraftedForm } from '../forms/use-drafted-form';
 import { useSession } from '../session/context';
 import { NotReadYet } from '../session/not-read-yet';
 import { NotFoundScreen } from '../shell/not-found-screen';
@@ -23,11 +22,11 @@ const states = [
 function Editor({ account, reread }: { account: Account; reread: () => void }): ReactNode {
   const { id, name, role, regionId, active } = account;
   const { send } = useSession();
-  const [opening] = useState<Values>({ name, role: role ?? '', regionId, active });
-  const form = useForm({
-    defaults: opening,
+  const form = useDraftedForm({
+    draft: `editUser/${id}`,
+    defaults: { name, role: role ?? '', regionId, active },
     // Only what changed is sent, so a rename does not undo another admin's deactivation.
-    send: (values) => send('editUser', { ...editsOf(values, opening), id }),
+    send: (_values, edits) => send('editUser', { ...edits, id }),
     onSaved() {
       reread();
       toast.success('Saved');

@@ -4,13 +4,12 @@ import { packNameOf, type ClaimCard } from '@fsc/domain/claims/queue';
 import type { ComplaintDocument } from '@fsc/domain/complaints/document';
 import { router, useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { toast } from 'sonner-native';
 import { ChoiceField, Fields, TextField } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
 import { report } from '../forms/report';
-import { editsOf } from '../forms/use-drafted-form';
-import { useForm, type Values } from '../forms/use-form';
+import { useDraftedForm } from '../forms/use-drafted-form';
 import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
 import { optionsFrom } from '../kit/choice';
@@ -59,16 +58,11 @@ function SwapSection({ claim }: { claim: ClaimCard }): ReactNode {
 function ClaimForm({ claim }: { claim: ClaimCard }): ReactNode {
   const { id, complaintId, status, reference, unitReturned, note } = claim;
   const { send } = useSession();
-  const [defaults] = useState<Values>({
-    status,
-    unitReturned,
-    reference: reference ?? '',
-    note: note ?? '',
-  });
-  const form = useForm({
-    defaults,
+  const form = useDraftedForm({
+    draft: `updateClaim/${id}`,
+    defaults: { status, unitReturned, reference: reference ?? '', note: note ?? '' },
     // Only what was changed here, so that a colleague's edit of another field stands.
-    send: (values) => send('updateClaim', { ...editsOf(values, defaults), id, complaintId }),
+    send: (_values, edits) => send('updateClaim', { ...edits, id, complaintId }),
     onSaved() {
       toast.success('Claim saved');
       router.dismissTo('/claims');

@@ -14,7 +14,7 @@ interface Options extends Omit<FormOptions, 'send'> {
   send: (values: Values, edits: Values) => Promise<Refusal | undefined>;
 }
 
-export function editsOf(values: Values, opening: Values): Values {
+function editsOf(values: Values, opening: Values): Values {
   return pickBy(values, (value, name) => !isEqual(value, opening[name]));
 }
 
@@ -61,6 +61,7 @@ export function useDraftedForm({ draft, defaults, send, onSaved, refusal }: Opti
     form.reset(opening);
     setRestored({});
     keep(opening);
+    keep.flush();
   }
 
   return Object.keys(restored).length > 0 ? { ...form, discardDraft } : form;

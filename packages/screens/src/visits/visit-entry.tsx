@@ -20,6 +20,7 @@ const AT_SITE_METRES = 15;
 
 function stateOf(visit: Visit, isResolved: boolean, now: Instant): { label: string; tone: Tone } {
   if (visit.checkOutAt) return { label: 'Finished', tone: 'success' };
+  if (visit.checkInAt && isResolved) return { label: 'Not checked out', tone: 'neutral' };
   if (visit.checkInAt) return { label: 'On site', tone: 'active' };
   if (visit.cancelReason) return { label: 'Cancelled', tone: 'neutral' };
   if (visit.plannedAt >= now) return { label: 'Planned', tone: 'neutral' };
