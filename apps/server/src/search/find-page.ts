@@ -22,6 +22,9 @@ import { holdsTerm } from './term-sql';
 const NEWEST_ROWS_SCANNED = { overall: 10_000, inRegion: 2000 };
 const TRIGRAM_LENGTH = 3;
 
+/** As in a whole phone number or serial, which will not fill a page from the newest rows. */
+const NUMBER_OF_ONE_THING = /\d{8}/;
+
 function hasAny(filters: ComplaintFilters): boolean {
   return filterQuery(filters) !== '';
 }
@@ -118,6 +121,8 @@ export async function findPage(
   if (!isSought || coversFew(reader, query)) return pageOf(walkComplaints(reader, query, moment));
 
   const { amongNewest, byIndex } = searchPlans(reader, query, moment);
+  if (NUMBER_OF_ONE_THING.test(query.q ?? '')) return pageOf(byIndex);
+
   const page = await pageOf(amongNewest);
   if (page.next) return page;
   return pageOf(query.q ? byIndex : walkComplaints(reader, query, moment));
