@@ -13,7 +13,7 @@ import { UnitFields } from './unit-fields';
 
 const WARRANTY_FIELDS = ['modelId', 'installDate', 'warrantyEnd'];
 
-export function EditUnitScreen({ customer, units: [unit], cached }: HistoryProps): ReactNode {
+function UnitForm({ customer, units: [unit], cached }: HistoryProps): ReactNode {
   invariant(unit, "A unit's history holds the unit");
   const models = useCatalogue('models');
 
@@ -54,4 +54,10 @@ export function EditUnitScreen({ customer, units: [unit], cached }: HistoryProps
       />
     </FormScreen>
   );
+}
+
+/** Opened before the first sync, the form starts again once it can tell a typed end from the formula's. */
+export function EditUnitScreen(props: HistoryProps): ReactNode {
+  const hasModels = useCatalogue('models').size > 0;
+  return <UnitForm key={String(hasModels)} {...props} />;
 }
