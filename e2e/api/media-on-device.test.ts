@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { newPhoto } from '../support/field-work';
 import { makeHeic, makePhoto, makeVideo, MEGABYTE } from '../support/media-files';
 import { newSignOff, userId } from '../support/sample';
@@ -112,4 +112,18 @@ test('case 14: pictures stay for use offline, and leave the phone with their com
   await (await server.as('supervisor')).command('assignComplaint', handOver);
   await phone.goOnline();
   await expect.poll(copies).toEqual([]);
+});
+
+test('an offline phone sends no request for a picture that it has not cached', async ({
+  openPhone,
+}) => {
+  // Pictures are prefetched only for the assignee, so the supervisor has none cached.
+  const phone = await openPhone('supervisor');
+  phone.goOffline();
+  await phone.session.sync();
+  const fetchSpy = vi.spyOn(phone.platform, 'fetch');
+  const [photo] = phone.complaint(jobId).evidence;
+
+  expect(await phone.session.media.picture(photo)).toBeUndefined();
+  expect(fetchSpy).not.toHaveBeenCalledWith(expect.stringContaining(photo.id), expect.anything());
 });

@@ -38,7 +38,9 @@ function isSignOff(item: Pictured): item is SignOff {
   return 'signatureKey' in item;
 }
 
-function download(workspace: Workspace, path: string): Promise<Uint8Array> {
+/** Resolves to undefined while offline, where each request would block a report until its timeout. */
+async function downloadPicture(workspace: Workspace, path: string): Promise<Uint8Array | undefined> {
+  if (!workspace.store.get(workspace.isOnline)) return undefined;
   return workspace.api.withToken((token) =>
     fetchWithin(workspace, {
       path,
@@ -66,14 +68,14 @@ export function createPictures(workspace: Workspace, queue: Queue): Pictures {
     if (isSignOff(item)) {
       const { input = {} } = store.get(state.unsent).find((e) => recordIdOf(e) === item.id) ?? {};
       if ('signaturePng' in input) return toByteArray(String(input.signaturePng));
-      return download(workspace, signaturePath(item.id));
+      return downloadPicture(workspace, signaturePath(item.id));
     }
     if (item.kind === 'video') return undefined;
 
     const original = await files.open(queue.originalPath(item));
     if (original) return decoding.runExclusive(() => original.shrink(pictureSizes[size]));
     if (item.uploadState !== 'done') return undefined;
-    return download(workspace, evidencePath(item.id, size));
+    return downloadPicture(workspace, evidencePath(item.id, size));
   }
 
   async function obtainAndKeep(item: Pictured, size: PictureSize): Promise<Uint8Array | undefined> {

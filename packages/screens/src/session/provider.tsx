@@ -38,6 +38,9 @@ export function SessionProvider({ session, children }: Props): ReactNode {
     const stops = [
       store.sub(session.profile, reread),
       store.sub(session.confirmed, reread),
+      store.sub(session.isOnline, () => {
+        if (store.get(session.isOnline)) reread();
+      }),
       session.events.on('accessInDoubt', rereadFinal),
       reread.cancel,
       rereadFinal.cancel,
