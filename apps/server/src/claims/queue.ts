@@ -6,7 +6,7 @@ import {
   type ClaimFilters,
   type ClaimPage,
 } from '@fsc/domain/claims/queue';
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import { idInPath, notPermitted } from '../access/id-in-path';
 import { readableBy } from '../access/scope-sql';
 import type { Queryable } from '../database/database';
@@ -31,6 +31,16 @@ const cardFields = sql`
   ${maker} as manufacturer, m.name as "modelName",
   r.old_serial as "oldSerial", r.new_serial as "newSerial", r.created_at as "swappedAt"`;
 
+/**
+ * Equivalent to `claimStatus = status`. The planner cannot estimate the selectivity of that
+ * `coalesce`, and would join every replacement before applying the limit.
+ */
+function buildStatusCondition(status: ClaimFilters['status']): Sql {
+  return status === 'to-claim'
+    ? sql`not exists (select from claims where id = r.id and status <> 'to-claim')`
+    : sql`k.status = ${status}`;
+}
+
 /** Claims that await action come oldest first, and decided ones newest first. */
 export async function listClaims(
   db: Queryable,
@@ -43,7 +53,7 @@ export async function listClaims(
   const rows = await db.rows<ClaimCard & { position: number }>(
     sql`
       select ${cardFields}, r.position from ${swapsWithClaims}
-      where ${isClaimable} and ${readableBy(reader)} and ${claimStatus} = ${status}
+      where ${isClaimable} and ${readableBy(reader)} and ${buildStatusCondition(status)}
         ${manufacturer ? sql`and ${maker} = ${manufacturer}` : empty}
         ${after ? sql`and r.position ${beyond} ${after}` : empty}
       order by r.position ${direction} limit ${PAGE_SIZE + 1}`,
