@@ -2,9 +2,9 @@ import { execFile, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 import { createDatabaseIfMissing } from '@fsc/dev/databases';
 import { pickBy } from 'es-toolkit';
+import { getNodeArguments, type ServerScript } from './npm-scripts';
 import { scratchSettings } from './template';
 
 /** Where an operator runs a command: a folder with no `.env`, and the settings that they gave. */
@@ -13,19 +13,16 @@ export interface Shell {
   settings: Record<string, string | undefined>;
 }
 
-const entries = { start: 'main.ts', admin: 'admin/main.ts' };
-
-function invocation({ cwd, settings }: Shell, script: keyof typeof entries, args: string[]) {
-  const entry = fileURLToPath(new URL(`../../apps/server/src/${entries[script]}`, import.meta.url));
+function buildInvocation({ cwd, settings }: Shell, script: ServerScript, args: string[]) {
   const machine = pickBy(process.env, (_value, name) => /^(PATH|HOME|TMPDIR|PG\w+)$/.test(name));
-  const argv = ['--import', import.meta.resolve('tsx'), entry, ...args];
+  const argv = [...getNodeArguments(script), ...args];
   return [process.execPath, argv, { cwd, env: { ...machine, ...settings } }] as const;
 }
 
 /** Runs the entry point of `npm start` or `npm run admin` to its end. */
-export function runScript(shell: Shell, script: keyof typeof entries, ...args: string[]) {
+export function runScript(shell: Shell, script: ServerScript, ...args: string[]) {
   return new Promise<{ code: number; stdout: string; stderr: string }>((resolve) => {
-    const child = execFile(...invocation(shell, script, args), (_error, stdout, stderr) =>
+    const child = execFile(...buildInvocation(shell, script, args), (_error, stdout, stderr) =>
       resolve({ code: child.exitCode, stdout, stderr }),
     );
   });
@@ -33,7 +30,7 @@ export function runScript(shell: Shell, script: keyof typeof entries, ...args: s
 
 /** Starts the entry point of `npm start`, and waits until it listens. */
 export async function startProduction(shell: Shell) {
-  const child = spawn(...invocation(shell, 'start', []));
+  const child = spawn(...buildInvocation(shell, 'start', []));
   const exited = once(child, 'close');
   child.stderr.pipe(process.stderr);
   let output = '';

@@ -22,7 +22,8 @@ export async function createServer(services: Services): Promise<FastifyInstance>
 
   sendSecurityHeaders(app, services.settings.organisation.mapTileUrl);
   await app.register(cookie);
-  await app.register(compress, { encodings: ['gzip'] });
+  // Most sync replies are below `syncThreshold`, which avoids allocating a zlib stream for each.
+  await app.register(compress, { encodings: ['gzip'], syncThreshold: 32 * 1024 });
   await app.register(websocket, {
     options: { maxPayload: limits.socketMessageBytes },
     errorHandler(err, socket, request) {

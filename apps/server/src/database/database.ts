@@ -2,7 +2,7 @@ import { Socket } from 'node:net';
 import { noop } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import sql, { type Sql } from 'sql-template-tag';
+import type { Sql } from 'sql-template-tag';
 import { connectionConfig } from './connection';
 import { rethrowQueryError } from './errors';
 
@@ -66,13 +66,13 @@ async function runTransaction<Result>(
   }
 
   try {
-    commitWith(rows(sql`begin`));
+    commitWith(client.query('begin').catch(rethrowQueryError));
     const result = await work({ rows, commitWith });
-    await Promise.all([...underWay, rows(sql`commit`)]);
+    await Promise.all([...underWay, client.query('commit').catch(rethrowQueryError)]);
     client.release();
     return result;
   } catch (error) {
-    await rows(sql`rollback`).then(
+    await client.query('rollback').then(
       () => client.release(),
       () => client.release(true),
     );

@@ -4,6 +4,7 @@ import { importLimits } from '@fsc/domain/transfers/limits';
 import type { ImportOptions } from '@fsc/domain/transfers/options';
 import type { ImportReport, Progress } from '@fsc/domain/transfers/report';
 import { counted } from '@fsc/domain/words';
+import { limitAsync } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type { Queryable } from '../database/database';
 import { inJournal, type Journal } from '../journal/journal';
@@ -17,7 +18,6 @@ import { unitImporter } from './kinds/units';
 import { userImporter } from './kinds/users';
 import { planImport } from './plan';
 import { readTable, type Table } from './table';
-import { inTurn } from './turn';
 
 export interface ImportRequest {
   kind: ImportKind;
@@ -76,17 +76,20 @@ async function checkAndSave(
   return { ...report, saved: true, passwords };
 }
 
-/** The one import, behind the admin screen, the command line and the API. It saves all or nothing. */
-export function importFile(services: Services, request: ImportRequest): Promise<ImportReport> {
+async function runImport(services: Services, request: ImportRequest): Promise<ImportReport> {
   const { kind, file, options, onProgress } = request;
-  return inTurn(async () => {
-    const table = await readTable(file, columnsOf[kind], options, (done) =>
-      onProgress?.({ stage: 'reading', done, total: null }),
-    );
-    const mostRows = kind === 'users' ? importLimits.users : importLimits.rows;
-    if (table.rows.length > mostRows) throw tooLarge(counted(mostRows, 'row'));
-    if (table.questions.length > 0) return emptyReport(table);
+  const table = await readTable(file, columnsOf[kind], options, (done) =>
+    onProgress?.({ stage: 'reading', done, total: null }),
+  );
+  const mostRows = kind === 'users' ? importLimits.users : importLimits.rows;
+  if (table.rows.length > mostRows) throw tooLarge(counted(mostRows, 'row'));
+  if (table.questions.length > 0) return emptyReport(table);
 
-    return inJournal(services, (journal) => checkAndSave(services, journal, request, table));
-  });
+  return inJournal(services, (journal) => checkAndSave(services, journal, request, table));
 }
+
+/**
+ * Imports `request.file` in one transaction, for the admin screen, the command line and the API.
+ * Concurrency is 1, so that the process holds the rows of at most one file in memory.
+ */
+export const importFile = limitAsync(runImport, 1);

@@ -39,7 +39,10 @@ function isSignOff(item: Pictured): item is SignOff {
 }
 
 /** Resolves to undefined while offline, where each request would block a report until its timeout. */
-async function downloadPicture(workspace: Workspace, path: string): Promise<Uint8Array | undefined> {
+async function downloadPicture(
+  workspace: Workspace,
+  path: string,
+): Promise<Uint8Array | undefined> {
   if (!workspace.store.get(workspace.isOnline)) return undefined;
   return workspace.api.withToken((token) =>
     fetchWithin(workspace, {
