@@ -1,5 +1,6 @@
 import { mayRead, readershipFields, type Readership } from '@fsc/domain/access/scope';
 import { complaintKey, type LiveMessage } from '@fsc/domain/sync/protocol';
+import { isEqual, uniqWith } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { loadForAnyReader, type RawComplaint } from '../complaints/load';
 import type { Queryable } from '../database/database';
@@ -16,7 +17,7 @@ function sameForAll(to: Viewer[], message: LiveMessage): Dispatch {
   return { to, textFor: () => text };
 }
 
-function readersOf(viewers: Viewer[], complaints: Readership[]): Viewer[] {
+function findReaders(viewers: Viewer[], complaints: Readership[]): Viewer[] {
   return viewers.filter(({ user }) => complaints.some((complaint) => mayRead(user, complaint)));
 }
 
@@ -32,7 +33,10 @@ async function complaintDispatches(
   events: ComplaintEvent[],
 ): Promise<Dispatch[]> {
   const watched = events
-    .map((event) => ({ ...event, to: readersOf(viewers, [event.before, event.after]) }))
+    .map((event) => ({
+      ...event,
+      to: findReaders(viewers, uniqWith([event.before, event.after], isEqual)),
+    }))
     .filter(({ to }) => to.length > 0);
   const pushedIds = watched.filter(({ follows }) => follows !== null).map(({ id }) => id);
   const documents = await loadForAnyReader(db, pushedIds);
@@ -104,6 +108,6 @@ export async function deliverEvents(
   ]);
 
   const isAllStale = events.some(({ kind }) => kind === 'everything');
-  const prompt = sameForAll(isAllStale ? viewers : readersOf(viewers, renewed), STALE);
+  const prompt = sameForAll(isAllStale ? viewers : findReaders(viewers, renewed), STALE);
   await sendChecked(db, [...pushes, ...personal, prompt]);
 }
