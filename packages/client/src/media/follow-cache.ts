@@ -1,12 +1,28 @@
+import type { ComplaintFile } from '@fsc/domain/complaints/document';
 import { Mutex } from 'async-mutex';
-import { noop } from 'es-toolkit';
-import { atom } from 'jotai/vanilla';
+import { isEqual, noop } from 'es-toolkit';
+import { atom, type Atom } from 'jotai/vanilla';
+import { selectAtom } from 'jotai/vanilla/utils';
 import type { Workspace } from '../workspace';
-import { picturedIn, type Pictured, type Pictures } from './pictures';
+import { picturedIn, type Pictures } from './pictures';
 
-/** Changes when a picture comes, goes or is received, and not with every other edit. */
-function summaryOf(items: Pictured[]): string {
-  return items.map((item) => item.id + ('uploadState' in item ? item.uploadState : '')).join();
+/** Documents are immutable, so each one's fingerprint is computed once. */
+const fingerprints = new WeakMap<ComplaintFile, string>();
+
+/** A string that changes only when `complaint` gains or loses a picture, or an `uploadState` changes. */
+function getPictureFingerprint(complaint: ComplaintFile): string {
+  const cached = fingerprints.get(complaint);
+  if (cached !== undefined) return cached;
+
+  const fingerprint = picturedIn(complaint)
+    .map((item) => item.id + ('uploadState' in item ? item.uploadState : ''))
+    .join();
+  fingerprints.set(complaint, fingerprint);
+  return fingerprint;
+}
+
+function selectFingerprints(complaints: Atom<ComplaintFile[]>): Atom<string[]> {
+  return selectAtom(complaints, (list) => list.map(getPictureFingerprint).filter(Boolean), isEqual);
 }
 
 /**
@@ -18,28 +34,28 @@ export function followCache(workspace: Workspace, pictures: Pictures): (() => vo
   const fetching = new Mutex();
   const complaints = atom((get) => [...get(state.view).complaints.values()]);
 
-  const wanted = atom((get) => {
+  const complaintsToPrefetch = atom((get) => {
     const { marks } = get(state.view);
-    return get(complaints)
-      .filter(
-        ({ id, assigneeId, closedAt }) => marks.has(id) || (assigneeId === userId && !closedAt),
-      )
-      .flatMap(picturedIn);
+    return get(complaints).filter(
+      ({ id, assigneeId, closedAt }) => marks.has(id) || (assigneeId === userId && !closedAt),
+    );
   });
 
-  async function keepWanted(): Promise<void> {
-    for (const item of store.get(wanted)) {
+  async function prefetchPictures(): Promise<void> {
+    for (const item of store.get(complaintsToPrefetch).flatMap(picturedIn)) {
       if (!signal.aborted) await pictures.keep(item);
     }
   }
 
   // Copies are only a cache, so a failure here waits for the next change.
   const tidy = (): void => void pictures.tidy().catch(noop);
-  const keep = (): void => void fetching.runExclusive(keepWanted).catch(noop);
-  const cachedSummary = atom((get) => summaryOf(get(complaints).flatMap(picturedIn)));
-  const wantedSummary = atom((get) => `${get(isOnline)} ${summaryOf(get(wanted))}`);
+  const keep = (): void => void fetching.runExclusive(prefetchPictures).catch(noop);
 
   tidy();
   keep();
-  return [store.sub(cachedSummary, tidy), store.sub(wantedSummary, keep)];
+  return [
+    store.sub(selectFingerprints(complaints), tidy),
+    store.sub(selectFingerprints(complaintsToPrefetch), keep),
+    store.sub(isOnline, keep),
+  ];
 }
