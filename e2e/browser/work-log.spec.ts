@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { complaintId } from '../support/sample';
+import { complaintId, newLog } from '../support/sample';
 import { choose, field, tap, text } from './actions';
 import { test } from './fixtures';
 import { goOffline, goOnline } from './network';
@@ -52,4 +52,19 @@ test('a preset proposes a result and stores its limit, and the technician has th
       { value: 1.1, unit: 'MΩ', pass: false, testLimit: { min: 1 } },
       { value: -48.6, testName: 'Negative to earth', pass: true, testLimit: null },
     ]);
+});
+
+test('a long work log shows its oldest entries only after Show more', async ({ open, server }) => {
+  const jobId = complaintId('open');
+  const technician = await server.as('technician');
+  for (let entryNumber = 1; entryNumber <= 21; entryNumber += 1) {
+    await technician.command('addWorkLog', newLog(jobId, `Panel ${entryNumber} checked`));
+  }
+  const phone = await open('technician', { path: `/complaints/${jobId}?tab=work-log` });
+
+  await expect(text(phone, 'Panel 21 checked')).toBeVisible();
+  await expect(text(phone, 'Panel 1 checked')).toHaveCount(0);
+
+  await tap(phone, /^Show more/);
+  await expect(text(phone, 'Panel 1 checked')).toBeVisible();
 });

@@ -8,6 +8,7 @@ import { Badge } from '../kit/badge';
 import { Button } from '../kit/button';
 import { Cell, Group } from '../kit/group';
 import { Inline } from '../kit/layout';
+import { ShowMore } from '../kit/show-more';
 import { EmptyState } from '../kit/states';
 import { Detail, Text } from '../kit/text';
 import { SyncMark } from '../sync/sync-mark';
@@ -58,9 +59,9 @@ export function WorkLogTab(): ReactNode {
     <>
       {addButton}
       <Group>
-        {workLogs.toReversed().map((log) => (
-          <Entry key={log.id} log={log} author={nameOf(log.authorId)} />
-        ))}
+        <ShowMore items={workLogs.toReversed()}>
+          {(log) => <Entry key={log.id} log={log} author={nameOf(log.authorId)} />}
+        </ShowMore>
       </Group>
     </>
   );
