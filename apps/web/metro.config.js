@@ -1,11 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../../scripts/metro-config.cjs');
 
-const config = getDefaultConfig(__dirname);
-
-// Each module runs when it is first used, so start-up skips most of the bundle.
-// oxlint-disable-next-line typescript/explicit-function-return-type -- Metro reads plain JavaScript
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);
