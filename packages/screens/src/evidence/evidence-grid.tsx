@@ -2,7 +2,7 @@ import { evidenceTitle, type Evidence } from '@fsc/domain/evidence/evidence';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../kit/badge';
 import { Icon } from '../kit/icon';
 import { Column, Inline } from '../kit/layout';
@@ -15,6 +15,8 @@ import { UploadState } from './upload-state';
 import { Viewer } from './viewer';
 
 const TILE_WIDTH = 190;
+/** The width that fits the longest caption word at a `fontScale` of 1. */
+const MIN_TILE_WIDTH = 120;
 /** A hair under the whole, so that rounding never pushes a row's last tile down. */
 const ROW_PERCENT = 99.9;
 
@@ -41,13 +43,13 @@ function Tile({ item, isSelected, onPress }: TileProps): ReactNode {
         onPress={onPress}
         style={styles.face}
       >
-        <Inline gap="xs" style={styles.caption}>
-          <Column gap="none" grow>
-            <Text kind="label">{evidenceTitle(item)}</Text>
+        <Column gap="none" style={styles.caption}>
+          <Text kind="label">{evidenceTitle(item)}</Text>
+          <Inline gap="xs" style={styles.timeRow}>
             <Detail>{when}</Detail>
-          </Column>
-          {isChoice && <Icon glyph={isSelected ? SquareCheck : Square} colour="accent" />}
-        </Inline>
+            {isChoice && <Icon glyph={isSelected ? SquareCheck : Square} colour="accent" />}
+          </Inline>
+        </Column>
         <Thumbnail item={item} />
         {isPicked && (
           <View style={styles.corner}>
@@ -62,6 +64,11 @@ function Tile({ item, isSelected, onPress }: TileProps): ReactNode {
   );
 }
 
+function getColumnCount(gridWidth: number, fontScale: number): number {
+  if (gridWidth < 2 * MIN_TILE_WIDTH * fontScale) return 1;
+  return Math.max(2, Math.floor(gridWidth / TILE_WIDTH));
+}
+
 interface Props {
   items: Evidence[];
   selectedIds?: readonly string[];
@@ -70,19 +77,20 @@ interface Props {
 }
 
 export function EvidenceGrid({ items, selectedIds = [], onToggle }: Props): ReactNode {
-  const [columns, setColumns] = useState(2);
+  const { fontScale } = useWindowDimensions();
+  const [gridWidth, setGridWidth] = useState(0);
+  // The width is 0 before the first layout, and while another screen covers this one.
+  const columnCount = gridWidth > 0 ? getColumnCount(gridWidth, fontScale) : 2;
   const [viewedId, setViewedId] = useState<string>();
   const viewed = items.find(({ id }) => id === viewedId);
 
   return (
     <View
       style={styles.grid}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setColumns(Math.max(2, Math.floor(layout.width / TILE_WIDTH)))
-      }
+      onLayout={({ nativeEvent: { layout } }) => setGridWidth(layout.width)}
     >
       {items.map((item) => (
-        <View key={item.id} style={[styles.cell, { width: `${ROW_PERCENT / columns}%` }]}>
+        <View key={item.id} style={[styles.cell, { width: `${ROW_PERCENT / columnCount}%` }]}>
           <Tile
             item={item}
             isSelected={onToggle && selectedIds.includes(item.id)}
@@ -103,5 +111,6 @@ const styles = StyleSheet.create({
   face: { flexDirection: 'column-reverse', outlineOffset: -3 },
   corner: { position: 'absolute', top: space.s, left: space.s },
   caption: { paddingHorizontal: space.s, paddingTop: space.s },
+  timeRow: { justifyContent: 'space-between' },
   state: { padding: space.s },
 });

@@ -91,7 +91,7 @@ export const Card = memo(
     return (
       <View style={styles.card}>
         <Outline {...props}>
-          <Inline>
+          <Inline wrap style={styles.marks}>
             {isChecked !== undefined && (
               <Icon glyph={isChecked ? SquareCheck : Square} colour="accent" />
             )}
@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.group,
     outlineOffset: -2,
   },
-  ticket: { flex: 1 },
+  ticket: { flexGrow: 1 },
   // Call and Navigate lie over this corner, since a button cannot hold other buttons.
   foot: {
     gap: 2,

@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   tabBar: { flexDirection: 'row', borderTopWidth: 1 },
   tabItem: { flex: 1, alignItems: 'center', paddingVertical: space.s },
   tabCount: { position: 'absolute', top: 2, left: '54%' },
-  sideBar: { width: 232, padding: space.m, borderRightWidth: 1 },
+  sideBar: { width: 248, padding: space.m, borderRightWidth: 1 },
   brand: { padding: space.xs },
   sideItem: {
     flexDirection: 'row',
