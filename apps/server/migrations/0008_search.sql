@@ -13,6 +13,9 @@ create index complaints_queued_by_region on complaints (region_id, created_at, i
   where status <> 'Closed';
 create index part_requests_to_decide on part_requests (complaint_id) where status = 'requested';
 
+-- Without it, a newest-first scan for status = 'Closed' would first read every unclosed row.
+create index complaints_newest_closed on complaints (created_at, id) where status = 'Closed';
+
 create index complaints_by_resolve_time on complaints (resolved_at) where resolved_at is not null;
 create index units_of_model on units (model_id);
 create index visits_by_date on visits (coalesce(check_in_at, planned_at));
