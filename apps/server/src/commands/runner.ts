@@ -21,14 +21,17 @@ export async function runOrders(
   services: Services,
   actor: Person,
   orders: Order[],
+  originSessionId?: string,
 ): Promise<Outcome[]> {
   const { timeZone } = services.settings.organisation;
   const outcomes = new Map<Order, Outcome>();
 
   async function run(group: Order[]): Promise<void> {
     try {
-      const answered = await inJournal(services, (journal) =>
-        runGroup({ journal, actor, timeZone }, group, outcomes),
+      const answered = await inJournal(
+        services,
+        (journal) => runGroup({ journal, actor, timeZone }, group, outcomes),
+        { originSessionId },
       );
       for (const [order, outcome] of answered) outcomes.set(order, outcome);
     } catch (error) {

@@ -5,7 +5,7 @@ import { audit, type AuditedStep, type Stamp } from '../audit/chain';
 import { lockComplaint } from '../complaints/load';
 import type { Transaction } from '../database/database';
 import { lostRace } from '../database/errors';
-import { eventsFor } from '../live/events';
+import { buildLiveEvents } from '../live/events';
 import { removeDeletedMedia } from '../media/deleted';
 import { deliverNotifications } from '../notifications/deliver';
 import type { Services } from '../services';
@@ -26,6 +26,12 @@ export interface Journal {
   flush: () => Promise<void>;
   /** Writes a step that is on no complaint, and keeps none of it in memory. All devices then sync. */
   saveInBulk: (step: Step, actorId: Stamp['actorId']) => void;
+}
+
+interface JournalOptions {
+  /** A session to exclude from complaint pushes. */
+  originSessionId?: string;
+  attemptsLeft?: number;
 }
 
 interface Written {
@@ -82,7 +88,7 @@ function createJournal({ clock, media }: Services, tx: Transaction, written: Wri
 export async function inJournal<Result>(
   services: Services,
   work: (journal: Journal) => Promise<Result>,
-  attemptsLeft = ATTEMPTS,
+  { originSessionId, attemptsLeft = ATTEMPTS }: JournalOptions = {},
 ): Promise<Result> {
   const written: Written = { steps: [], notificationIds: [], openedVersions: new Map() };
   let result: Result;
@@ -94,11 +100,11 @@ export async function inJournal<Result>(
       return answer;
     });
   } catch (error) {
-    if (attemptsLeft > 1 && lostRace(error)) return inJournal(services, work, attemptsLeft - 1);
-    throw error;
+    if (attemptsLeft <= 1 || !lostRace(error)) throw error;
+    return inJournal(services, work, { originSessionId, attemptsLeft: attemptsLeft - 1 });
   }
 
-  services.bus.publish(eventsFor(written.steps, written.openedVersions));
+  services.bus.publish(buildLiveEvents(written.steps, written.openedVersions, originSessionId));
   if (written.inBulk) services.bus.publish([{ kind: 'everything' }]);
   await deliverNotifications(services, written.notificationIds);
   await removeDeletedMedia(services, written.steps);

@@ -21,6 +21,11 @@ function findReaders(viewers: Viewer[], complaints: Readership[]): Viewer[] {
   return viewers.filter(({ user }) => complaints.some((complaint) => mayRead(user, complaint)));
 }
 
+function findRecipients(viewers: Viewer[], event: ComplaintEvent): Viewer[] {
+  const readers = findReaders(viewers, uniqWith([event.before, event.after], isEqual));
+  return readers.filter(({ claims }) => claims.sid !== event.originSessionId);
+}
+
 function pushOrRemoval(to: Viewer[], follows: number, document: RawComplaint): Dispatch {
   const push = withRawField({ type: 'complaint', follows }, 'document', documentText(document));
   const removal = JSON.stringify({ type: 'removed', key: document.key } satisfies LiveMessage);
@@ -33,10 +38,7 @@ async function complaintDispatches(
   events: ComplaintEvent[],
 ): Promise<Dispatch[]> {
   const watched = events
-    .map((event) => ({
-      ...event,
-      to: findReaders(viewers, uniqWith([event.before, event.after], isEqual)),
-    }))
+    .map((event) => ({ ...event, to: findRecipients(viewers, event) }))
     .filter(({ to }) => to.length > 0);
   const pushedIds = watched.filter(({ follows }) => follows !== null).map(({ id }) => id);
   const documents = await loadForAnyReader(db, pushedIds);

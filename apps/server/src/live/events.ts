@@ -11,6 +11,8 @@ export interface ComplaintEvent {
   follows: Version | null;
   before: Readership;
   after: Readership;
+  /** The session whose sync made the change. It gets the document in that reply, not as a push. */
+  originSessionId?: string;
 }
 
 export interface UserEvent {
@@ -30,7 +32,11 @@ export type LiveEvent =
 /** Past this, as after an import or a big SLA run, it is cheaper to have every device sync. */
 const MOST_EVENTS = 200;
 
-export function eventsFor(steps: Step[], openedVersions: Map<string, Version>): LiveEvent[] {
+export function buildLiveEvents(
+  steps: Step[],
+  openedVersions: Map<string, Version>,
+  originSessionId?: string,
+): LiveEvent[] {
   const complaints = new Map<string, ComplaintEvent>();
   const others = new Map<string, LiveEvent>();
 
@@ -39,7 +45,14 @@ export function eventsFor(steps: Step[], openedVersions: Map<string, Version>): 
       const { id } = complaint;
       const before = pick(complaint, readershipFields);
       const follows = openedVersions.get(id) ?? null;
-      complaints.set(id, { kind: 'complaint', id, follows, before, after: before });
+      complaints.set(id, {
+        kind: 'complaint',
+        id,
+        follows,
+        before,
+        after: before,
+        originSessionId,
+      });
     }
 
     for (const { table, id, before, after } of changes) {

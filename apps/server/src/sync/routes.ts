@@ -51,14 +51,14 @@ function touchedKeys(orders: Order[], outcomes: Outcome[]): string[] {
 }
 
 export function syncRoutes(app: FastifyInstance, services: Services): void {
-  app.post('/api/sync', async ({ body, user }, reply) => {
+  app.post('/api/sync', async ({ body, user, claims }, reply) => {
     const request = parse(syncRequest, body);
     const receivedAt = services.clock.now();
 
     const orders = (request.commands ?? []).map((envelope) =>
       toOrder({ ...envelope, isQueued: true }, receivedAt),
     );
-    const outcomes = await runOrders(services, user, orders);
+    const outcomes = await runOrders(services, user, orders, claims.sid);
 
     const [{ documents, ...changes }] = await Promise.all([
       changesForDevice(services, user, request, touchedKeys(orders, outcomes)),
