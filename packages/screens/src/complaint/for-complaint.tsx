@@ -2,22 +2,27 @@ import { isId } from '@fsc/domain/input/fields';
 import { useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { Button } from '../kit/button';
-import { EmptyState, Loading } from '../kit/states';
+import { EmptyState } from '../kit/states';
 import { useSession } from '../session/context';
+import { NotReadYet } from '../session/not-read-yet';
 import { useCachedComplaint, useIsOnline } from '../session/state';
+import { useServerRead } from '../session/use-server-read';
 import { Screen } from '../shell/screen';
 import { ComplaintContext } from './context';
 
-/** A watched complaint that a sync did not bring is one that the user may not read. */
-function NotOnDevice(): ReactNode {
+/**
+ * Shown until a sync caches complaint `id`. A sync that omits it gives no cause, so a direct read
+ * distinguishes a 403 from a server error.
+ */
+function NotOnDevice({ id }: { id: string }): ReactNode {
   const { sync } = useSession();
   const isOnline = useIsOnline();
-  const [hasAsked, setAsked] = useState(false);
+  const serverRead = useServerRead(`/api/complaints/${encodeURIComponent(id)}`);
 
   useEffect(() => {
-    void sync().then(() => setAsked(true));
+    void sync();
   }, [sync]);
 
   if (!isOnline) {
@@ -31,7 +36,7 @@ function NotOnDevice(): ReactNode {
       </EmptyState>
     );
   }
-  if (!hasAsked) return <Loading />;
+  if (serverRead.refusal?.code !== 'not-permitted') return <NotReadYet read={serverRead} />;
   return (
     <EmptyState
       icon={Lock}
@@ -53,7 +58,7 @@ export function forComplaint(ComplaintScreen: ComponentType): ComponentType {
     if (!complaint) {
       return (
         <Screen title="Complaint" back="phone">
-          <NotOnDevice key={id} />
+          <NotOnDevice key={id} id={id} />
         </Screen>
       );
     }
