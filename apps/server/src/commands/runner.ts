@@ -28,12 +28,12 @@ export async function runOrders(
 
   async function run(group: Order[]): Promise<void> {
     try {
-      const answered = await inJournal(
+      const groupOutcomes = await inJournal(
         services,
         (journal) => runGroup({ journal, actor, timeZone }, group, outcomes),
         { originSessionId },
       );
-      for (const [order, outcome] of answered) outcomes.set(order, outcome);
+      for (const [order, outcome] of groupOutcomes) outcomes.set(order, outcome);
     } catch (error) {
       if (error instanceof DatabaseUnavailable) throw error;
       // The group was rolled back. Run one at a time, its fault stays with the order that has it.

@@ -58,17 +58,17 @@ async function runTransaction<Result>(
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const { rows } = queryableOn(client);
-  const underWay: Promise<unknown>[] = [];
+  const pendingQueries: Promise<unknown>[] = [];
 
   function commitWith(query: Promise<unknown>): void {
-    underWay.push(query);
+    pendingQueries.push(query);
     query.catch(noop);
   }
 
   try {
     commitWith(client.query('begin').catch(rethrowQueryError));
     const result = await work({ rows, commitWith });
-    await Promise.all([...underWay, client.query('commit').catch(rethrowQueryError)]);
+    await Promise.all([...pendingQueries, client.query('commit').catch(rethrowQueryError)]);
     client.release();
     return result;
   } catch (error) {
@@ -77,7 +77,7 @@ async function runTransaction<Result>(
       () => client.release(true),
     );
     // A write that failed makes every later query fail too, and it is the one to report.
-    await Promise.all(underWay);
+    await Promise.all(pendingQueries);
     throw error;
   }
 }

@@ -81,8 +81,8 @@ async function runImport(services: Services, request: ImportRequest): Promise<Im
   const table = await readTable(file, columnsOf[kind], options, (done) =>
     onProgress?.({ stage: 'reading', done, total: null }),
   );
-  const mostRows = kind === 'users' ? importLimits.users : importLimits.rows;
-  if (table.rows.length > mostRows) throw tooLarge(counted(mostRows, 'row'));
+  const maxRowCount = kind === 'users' ? importLimits.users : importLimits.rows;
+  if (table.rows.length > maxRowCount) throw tooLarge(counted(maxRowCount, 'row'));
   if (table.questions.length > 0) return emptyReport(table);
 
   return inJournal(services, (journal) => checkAndSave(services, journal, request, table));

@@ -48,14 +48,14 @@ export function followCache(workspace: Workspace, pictures: Pictures): (() => vo
   }
 
   // Copies are only a cache, so a failure here waits for the next change.
-  const tidy = (): void => void pictures.tidy().catch(noop);
-  const keep = (): void => void fetching.runExclusive(prefetchPictures).catch(noop);
+  const evictPictures = (): void => void pictures.tidy().catch(noop);
+  const startPrefetch = (): void => void fetching.runExclusive(prefetchPictures).catch(noop);
 
-  tidy();
-  keep();
+  evictPictures();
+  startPrefetch();
   return [
-    store.sub(selectFingerprints(complaints), tidy),
-    store.sub(selectFingerprints(complaintsToPrefetch), keep),
-    store.sub(isOnline, keep),
+    store.sub(selectFingerprints(complaints), evictPictures),
+    store.sub(selectFingerprints(complaintsToPrefetch), startPrefetch),
+    store.sub(isOnline, startPrefetch),
   ];
 }
