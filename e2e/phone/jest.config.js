@@ -42,6 +42,7 @@ function projectFor(platform) {
 export default {
   projects: ['ios', 'android'].map(projectFor),
   globalSetup: '<rootDir>/global-setup.mjs',
+  globalTeardown: '<rootDir>/global-teardown.mjs',
   transform: {},
   maxWorkers: 2,
   testTimeout: 300_000,

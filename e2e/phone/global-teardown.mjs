@@ -1,0 +1,3 @@
+export default async function dropTemplateDatabase() {
+  await globalThis.removeTemplate();
+}
