@@ -9,8 +9,8 @@ import type { Workspace } from '../workspace';
 import { exchange } from './exchange';
 import { watch } from './watching';
 
-/** The live channel usually prompts a sync. This catches whatever it missed. */
-const QUIET_INTERVAL_MS = 2 * MINUTE_MS;
+/** The polling interval for changes that the live channel did not report. */
+export const IDLE_SYNC_INTERVAL_MS = 2 * MINUTE_MS;
 
 export interface Sync {
   /** Resolves after a sync that began later than this call. A failure is retried, not thrown. */
@@ -54,7 +54,10 @@ export function createSync(workspace: Workspace): Sync {
 
   function scheduleNext(): void {
     if (signal.aborted) return;
-    timer = setTimeout(() => void run(), failures > 0 ? backoffMs(failures) : QUIET_INTERVAL_MS);
+    timer = setTimeout(
+      () => void run(),
+      failures > 0 ? backoffMs(failures) : IDLE_SYNC_INTERVAL_MS,
+    );
   }
 
   function between(work: () => Promise<void>): Promise<void> {
