@@ -1,4 +1,5 @@
 import { SAMPLE_PASSWORD } from '@fsc/dev/sample/accounts';
+import { sampleId } from '@fsc/dev/sample/ids';
 import { refuse } from '@fsc/domain/refusals';
 import { expect } from 'vitest';
 import { answerWith, faultyPlatform, loseReply } from '../support/faulty-platform';
@@ -138,3 +139,37 @@ test('a sync that keeps failing says so, and its work goes once the fault is gon
     expect(phone.unsent()).toEqual([]);
   }
 });
+
+const customerId = sampleId('customer', 'Sunita Joshi');
+const unitId = sampleId('unit', 'INV-20931');
+const newPhone = { phone: '9822000001' };
+const newWarranty = { warrantyEnd: '2099-03-31' };
+
+test.for([
+  ['editUnit', { unitId, ...newWarranty }, { unit: newWarranty }],
+  ['editCustomer', { customerId, ...newPhone }, { customer: newPhone }],
+  [
+    'editCustomer',
+    { customerId, complaintId: complaintId('open'), ...newPhone },
+    { customer: newPhone },
+  ],
+])(
+  '%s stays visible on every complaint of the site when the connection drops after its reply',
+  async ([name, input, expected], { server, openPhone }) => {
+    const sibling = newComplaint({ serialNo: 'INV-20931', customer: undefined, unit: undefined });
+    await (await server.as('supervisor')).command('createComplaint', sibling);
+    const platform = faultyPlatform(server.url);
+    const phone = await openPhone('supervisor', platform);
+    platform.faults.set('/api/sync', (send, body) => {
+      if (body.includes(name)) platform.faults.set('/api/sync', loseReply);
+      return send();
+    });
+
+    await phone.session.submit(name, input);
+    await phone.session.sync();
+
+    expect(phone.unsent()).toEqual([]);
+    expect(phone.complaint(complaintId('open'))).toMatchObject(expected);
+    expect(phone.complaint(sibling.id)).toMatchObject(expected);
+  },
+);

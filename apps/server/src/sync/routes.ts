@@ -31,6 +31,7 @@ const syncRequest = Joi.object<SyncRequest>({
       }),
     ),
   keep: Joi.array().max(syncLimits.complaintsPerDevice).items(id()),
+  refresh: Joi.array().max(syncLimits.documentsPerReply).items(id()),
   versions: Joi.object().max(10 * syncLimits.complaintsPerDevice),
 });
 
@@ -42,8 +43,12 @@ async function noteContact({ db }: Services, userId: string, now: string): Promi
       and coalesce(last_contact_at, '-infinity') < ${now}::timestamptz - interval '1 minute'`);
 }
 
-function touchedKeys(orders: Order[], outcomes: Outcome[]): string[] {
-  const complaintIds = orders.flatMap(({ complaintId }) => complaintId ?? []);
+function getTouchedKeys(
+  { refresh = [] }: SyncRequest,
+  orders: Order[],
+  outcomes: Outcome[],
+): string[] {
+  const complaintIds = [...orders.flatMap(({ complaintId }) => complaintId ?? []), ...refresh];
   const heldIds = outcomes.flatMap((answer) =>
     answer.outcome === 'held' ? answer.heldWorkId : [],
   );
@@ -61,7 +66,7 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
     const outcomes = await runOrders(services, user, orders, claims.sid);
 
     const [{ documents, ...changes }] = await Promise.all([
-      changesForDevice(services, user, request, touchedKeys(orders, outcomes)),
+      changesForDevice(services, user, request, getTouchedKeys(request, orders, outcomes)),
       noteContact(services, user.id, receivedAt),
     ]);
 

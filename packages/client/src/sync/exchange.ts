@@ -9,6 +9,7 @@ import {
   type Version,
 } from '@fsc/domain/sync/protocol';
 import { makingRoom } from '../cache/make-room';
+import { replay } from '../cache/replay';
 import type { Api } from '../http/api';
 import { afterOutcome, sortPending, type OutboxEntry } from '../outbox/entry';
 import type { Workspace } from '../workspace';
@@ -40,6 +41,19 @@ function keptIds({ store, state, watches }: Workspace): string[] {
   const wanted = [...store.get(watches.entries).values(), ...store.get(state.unsent)];
   const ids = new Set(wanted.flatMap(({ complaintId }) => complaintId ?? []));
   return [...ids].filter(isId).slice(0, syncLimits.complaintsPerDevice);
+}
+
+/**
+ * The cached complaints that `batch` changes without naming them, as a unit edit does. Unless the
+ * reply includes them, they show their old values once `batch` leaves the outbox.
+ */
+function findIdsToRefresh({ store, state }: Workspace, batch: OutboxEntry[]): string[] {
+  const confirmed = store.get(state.confirmed);
+  const { view } = replay({ confirmed, outbox: batch });
+  const namedIds = new Set(batch.map(({ complaintId }) => complaintId));
+  return [...confirmed.complaints.keys()]
+    .filter((id) => !namedIds.has(id) && view.complaints.get(id) !== confirmed.complaints.get(id))
+    .slice(0, syncLimits.documentsPerReply);
 }
 
 async function settle(
@@ -90,6 +104,7 @@ export async function exchange(workspace: Workspace): Promise<void> {
     const request: SyncRequest = {
       commands: batch.map(({ key, name, input, at }) => ({ key, name, input, at })),
       keep: keptIds(workspace),
+      refresh: batch.length > 0 ? findIdsToRefresh(workspace, batch) : undefined,
       versions: differs && batch.length === 0 ? heldVersions(workspace) : undefined,
     };
     const reply = await send(api, request);

@@ -71,6 +71,8 @@ export interface SyncRequest {
   commands?: Envelope[];
   /** Complaints with unsent work, which the device holds however old they are. */
   keep?: string[];
+  /** Other complaints that `commands` change through a shared customer or unit. The reply includes them. */
+  refresh?: string[];
   /** What the device holds, by key. Sent only after digests differed. */
   versions?: Record<string, Version>;
 }
