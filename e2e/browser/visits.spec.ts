@@ -8,6 +8,7 @@ import {
   field,
   openTab,
   status,
+  syncLine,
   tap,
   text,
 } from './actions';
@@ -157,4 +158,21 @@ test('a half-planned visit survives a reload, and is then moved and cancelled', 
   await choose(page, 'Bad weather');
   await tap(page, 'Cancel visit');
   await expect(text(page, 'Cancelled')).toBeVisible();
+});
+
+test('buttons keep their position when a sync removes the "pending sync" badges', async ({
+  open,
+}) => {
+  const viewport = { width: 320, height: 640 };
+  const page = await open('technician', { path: visitsOfSchool, permissions: [], viewport });
+  await goOffline(page);
+  await tap(page, 'Check in and start');
+  await expect(syncLine(page)).toHaveText('2 pending sync');
+  const boxWhilePending = await button(page, 'Check out').boundingBox();
+
+  await goOnline(page);
+  await expectAllSent(page);
+
+  expect(await button(page, 'Check out').boundingBox()).toEqual(boxWhilePending);
+  expect(await page.getByRole('main').ariaSnapshot()).not.toContain('pending sync');
 });

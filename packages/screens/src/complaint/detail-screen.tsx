@@ -8,7 +8,6 @@ import { Tabs } from '../kit/tabs';
 import { useUser } from '../session/state';
 import { Screen } from '../shell/screen';
 import { TransitionButtons } from '../status/transition-buttons';
-import { SyncMark } from '../sync/sync-mark';
 import { DueBadge, PriorityBadge, StatusBadge } from './badges';
 import { useComplaint } from './context';
 import { NextStepButton } from './next-step-button';
@@ -25,6 +24,7 @@ export function DetailScreen(): ReactNode {
     <Screen
       title={ticketLabel(complaint)}
       subtitle={siteOf(complaint).customer.name}
+      recordId={complaint.id}
       back="phone"
       actions={<TransitionButtons />}
       footer={nextStep && !isAtStep && <NextStepButton step={nextStep} />}
@@ -35,7 +35,6 @@ export function DetailScreen(): ReactNode {
             <StatusBadge status={complaint.status} />
             <PriorityBadge priority={complaint.priority} />
             <DueBadge complaint={complaint} />
-            <SyncMark id={complaint.id} />
           </Inline>
           <Tabs
             tabs={complaintTabs}

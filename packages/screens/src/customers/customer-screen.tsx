@@ -11,7 +11,6 @@ import { Button } from '../kit/button';
 import { Fact, Group, Row } from '../kit/group';
 import { useCatalogue, useUser } from '../session/state';
 import { Screen } from '../shell/screen';
-import { SyncMark } from '../sync/sync-mark';
 import { UnitRow } from '../units/unit-facts';
 import { CustomerFacts } from './customer-facts';
 import { mayEditCustomer } from './edit-customer-screen';
@@ -32,12 +31,8 @@ export function CustomerScreen({
     <Screen
       title={customer.name}
       subtitle="Customer"
-      actions={
-        <>
-          <SyncMark id={customer.id} />
-          {mayEdit && <Button label="Edit" icon={Pencil} onPress={open('edit')} />}
-        </>
-      }
+      recordId={customer.id}
+      actions={mayEdit && <Button label="Edit" icon={Pencil} onPress={open('edit')} />}
     >
       {isPartial && <PartialNotice />}
       <Group>

@@ -13,14 +13,14 @@ import { Inline } from '../kit/layout';
 import { ProgressBar } from '../kit/progress-bar';
 import { useSession } from '../session/context';
 import { useSyncMark } from '../session/state';
-import { SyncMark } from '../sync/sync-mark';
+import { SyncBadge } from '../sync/sync-mark';
 
 /** How an upload from this device is going. It belongs in an `Inline`. */
 export function UploadProgress({ upload: { input, state } }: { upload: UploadStatus }): ReactNode {
   const progress = useAtomValue(useSession().media.progress);
   const mark = useSyncMark(input.id);
 
-  if (mark === 'attention') return <SyncMark id={input.id} />;
+  if (mark === 'attention') return <SyncBadge id={input.id} />;
   if (state === 'failed') return <Badge label="Failed" tone="danger" icon={TriangleAlert} />;
   if (state === 'waiting-for-wifi') return <Badge label="Waiting for Wi-Fi" tone="warning" />;
   if (progress?.id === input.id) {

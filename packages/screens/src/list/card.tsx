@@ -14,7 +14,7 @@ import { Tap } from '../kit/tap';
 import { Detail, Text } from '../kit/text';
 import { radius, size, space, useColours } from '../kit/theme';
 import { useCatalogue, useUser } from '../session/state';
-import { SyncMark } from '../sync/sync-mark';
+import { SyncBadge } from '../sync/sync-mark';
 import { useTimes } from '../time/use-times';
 
 interface Props {
@@ -38,7 +38,7 @@ function WhoAndWhen({ complaint }: Pick<Props, 'complaint'>): ReactNode {
     <View style={styles.foot}>
       <Inline wrap style={styles.marks}>
         <DueBadge complaint={complaint} />
-        <SyncMark id={id} />
+        <SyncBadge id={id} />
         {who && !isMine ? <Detail>{who}</Detail> : null}
       </Inline>
       <Detail>{resolvedAt ? `Resolved: ${moment(resolvedAt)}` : `Due: ${moment(dueAt)}`}</Detail>

@@ -9,12 +9,15 @@ import { Detail, Heading, Text } from '../kit/text';
 import { size, space, useIsDesk, useIsShort } from '../kit/theme';
 import { useOrganisation } from '../session/state';
 import { SyncLine } from '../sync/sync-line';
+import { SyncMark } from '../sync/sync-mark';
 import { useGoBack } from './use-go-back';
 import { useWindowTitle } from './use-window-title';
 
 export interface ScreenProps extends Omit<PageProps, 'bar'> {
   title: string;
   subtitle?: string;
+  /** The complaint, customer or unit whose sync state is shown beside the subtitle. */
+  recordId?: string;
   /** `phone` is for screens that a desk reaches from its side bar or list, and `never` for tabs. */
   back?: 'always' | 'phone' | 'never';
   /** Buttons beside the title. */
@@ -54,8 +57,9 @@ function TopBar({ back }: Pick<ScreenProps, 'back'>): ReactNode {
 function Titles({
   title,
   subtitle,
+  recordId,
   actions,
-}: Pick<ScreenProps, 'title' | 'subtitle' | 'actions'>): ReactNode {
+}: Pick<ScreenProps, 'title' | 'subtitle' | 'recordId' | 'actions'>): ReactNode {
   const isShort = useIsShort();
   return (
     <Column gap="none" style={styles.titles}>
@@ -69,7 +73,10 @@ function Titles({
           </Inline>
         ) : null}
       </Inline>
-      {subtitle ? <Detail numberOfLines={2}>{subtitle}</Detail> : null}
+      <Inline style={styles.spread}>
+        {subtitle ? <Detail numberOfLines={2}>{subtitle}</Detail> : null}
+        {recordId ? <SyncMark id={recordId} /> : null}
+      </Inline>
     </Column>
   );
 }
@@ -78,6 +85,7 @@ function Titles({
 export function Screen({
   title,
   subtitle,
+  recordId,
   back = 'always',
   actions,
   header,
@@ -90,7 +98,7 @@ export function Screen({
       bar={<TopBar back={back} />}
       header={
         <Column gap="s">
-          <Titles title={title} subtitle={subtitle} actions={actions} />
+          <Titles title={title} subtitle={subtitle} recordId={recordId} actions={actions} />
           {header}
         </Column>
       }

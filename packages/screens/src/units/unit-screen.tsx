@@ -10,7 +10,6 @@ import { Button } from '../kit/button';
 import { Fact, Group, Row } from '../kit/group';
 import { useCatalogue, useUser } from '../session/state';
 import { Screen } from '../shell/screen';
-import { SyncMark } from '../sync/sync-mark';
 import { WarrantyFacts } from './unit-facts';
 
 export function UnitScreen({
@@ -27,17 +26,15 @@ export function UnitScreen({
     <Screen
       title={unit.serialNo}
       subtitle={model?.name}
+      recordId={unit.id}
       actions={
-        <>
-          <SyncMark id={unit.id} />
-          {mayEdit && (
-            <Button
-              label="Edit"
-              icon={Pencil}
-              onPress={() => router.push(`/units/${unit.id}/edit`)}
-            />
-          )}
-        </>
+        mayEdit && (
+          <Button
+            label="Edit"
+            icon={Pencil}
+            onPress={() => router.push(`/units/${unit.id}/edit`)}
+          />
+        )
       }
     >
       {isPartial && <PartialNotice />}
