@@ -9,6 +9,14 @@ export function tap(page: Page, name: string | RegExp) {
   return button(page, name).click();
 }
 
+/**
+ * Call after navigating when the previous screen has a control with the same name. That screen stays
+ * mounted but hidden, and Playwright never re-resolves a locator whose element is still attached.
+ */
+export function waitForScreen(page: Page, title: string) {
+  return expect(page.getByRole('heading', { name: title, exact: true, level: 1 })).toBeVisible();
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }

@@ -14,6 +14,7 @@ import {
   syncLine,
   tap,
   text,
+  waitForScreen,
 } from './actions';
 import { test } from './fixtures';
 import { goOffline, goOnline } from './network';
@@ -130,6 +131,7 @@ test('a complaint made offline waits for its number, and can be corrected when r
   await expect(field(page, 'Description')).toHaveValue('The inverter does not start.');
   await field(page, 'Serial number').fill('INV-60219');
   await tap(page, 'Save complaint');
+  await waitForScreen(page, 'Sync');
 
   await expectAllSent(page);
   await tap(page, 'Back');

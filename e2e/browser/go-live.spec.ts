@@ -15,6 +15,7 @@ import {
   signIn,
   tap,
   text,
+  waitForScreen,
 } from './actions';
 import { chooseFile, download } from './files';
 import { DESK, test as base } from './fixtures';
@@ -64,6 +65,7 @@ test('an organisation goes live from an empty database', async ({ shell, server,
     const { stdout } = await runScript({ ...shell, settings }, 'admin', 'create-admin', 'Meera');
     await signInFirstTime(desk, 'meera', /Temporary password: (.+)/.exec(stdout)[1]);
     await tap(desk, 'Open Admin');
+    await waitForScreen(desk, 'Admin');
     await tap(desk, /^Add your regions/);
     await tap(desk, 'New region');
     await field(desk, 'Name').fill('Satara');

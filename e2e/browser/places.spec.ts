@@ -64,11 +64,11 @@ test("the region's map opens a job from its pin, and fetches tiles only once the
   expect([...origins]).toEqual([server.url]);
 
   server.services.settings.organisation.mapTileUrl = `${server.url}/icon.svg?{z}/{x}/{y}#© <b>Tiles`;
+  const tileResponse = page.waitForResponse(`${server.url}/icon.svg?16/46197/29309`);
   await page.reload();
   await expect(text(page, '© <b>Tiles')).toBeVisible();
-  const tileOfSchool = page.waitForResponse(`${server.url}/icon.svg?16/46197/29309`);
   await tap(page, 'Vidya Niketan School');
-  await tileOfSchool;
+  await tileResponse;
 });
 
 test("a unit's warranty follows a corrected install date, unless its end was typed", async ({
