@@ -1,6 +1,6 @@
 import type { CameraStatus, ViewfinderProps } from '@fsc/screens/device/media';
 import { invariant, noop } from 'es-toolkit';
-import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { fileOf, jpegOf } from './files';
 import { record, stopTracks } from './record';
 
@@ -19,7 +19,8 @@ export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode 
   const preview = useRef<HTMLVideoElement>(null);
   const lastClosed = useRef(Promise.resolve());
 
-  useEffect(() => {
+  // A layout effect, so that the capture button is disabled in the same frame as the mode change.
+  useLayoutEffect(() => {
     const video = preview.current;
     if (!video) return;
     let isCurrent = true;
