@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import helmet from 'helmet';
+import helmet, { type HelmetOptions } from 'helmet';
 
 type Directives = Record<string, string[]>;
 
@@ -42,8 +42,22 @@ const apiPolicy: Directives = {
   sandbox: ['allow-downloads'],
 };
 
-function headersWith(directives: Directives): ReturnType<typeof helmet> {
+/** These matter only to pages, which `apiPolicy` sandboxes. Omitting them saves 186 bytes a reply. */
+const withoutPageHeaders = {
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+} satisfies HelmetOptions;
+
+function createHeaderMiddleware(
+  directives: Directives,
+  overrides?: typeof withoutPageHeaders,
+): ReturnType<typeof helmet> {
   return helmet({
+    ...overrides,
     contentSecurityPolicy: { useDefaults: false, directives },
     // Tile servers refuse requests that do not say which site they come from.
     referrerPolicy: { policy: 'strict-origin' },
@@ -54,8 +68,8 @@ function headersWith(directives: Directives): ReturnType<typeof helmet> {
 }
 
 export function sendSecurityHeaders(app: FastifyInstance, mapTileUrl: string | null): void {
-  const forApi = headersWith(apiPolicy);
-  const forApp = headersWith(appPolicy(mapTileUrl));
+  const forApi = createHeaderMiddleware(apiPolicy, withoutPageHeaders);
+  const forApp = createHeaderMiddleware(appPolicy(mapTileUrl));
 
   app.addHook('onRequest', (request, reply, done) => {
     const setHeaders = request.routeOptions.url?.startsWith('/api/') ? forApi : forApp;
