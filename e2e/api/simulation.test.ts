@@ -39,7 +39,9 @@ test('the simulation catches an access rule that ignores the region', async ({ s
   const { db } = server.services;
   const { rows } = db;
   db.rows = ({ strings, values }, options) => {
-    const widened = strings.map((text) => text.replace(/c\.region_id = $/, 'true or $&'));
+    const widened = strings.map((text) =>
+      text.replace(/c\.region_id = (\(select )?$/, 'true or $&'),
+    );
     return rows(new Sql(widened, values), options);
   };
 

@@ -1,7 +1,7 @@
 import type { Person } from '@fsc/domain/accounts/user';
 import { INBOX_KEY, syncLimits } from '@fsc/domain/sync/protocol';
 import type { Instant } from '@fsc/domain/time/calendar';
-import sql, { raw, type Sql } from 'sql-template-tag';
+import sql, { raw, Sql } from 'sql-template-tag';
 import { readableBy, unionReadableBy } from '../access/scope-sql';
 import { documentVersion } from '../complaints/document-sql';
 import { selectHeldWork } from '../held-work/documents';
@@ -11,6 +11,15 @@ import { cataloguePagesOf } from './catalogues';
 const deviceLimit = raw(String(syncLimits.complaintsPerDevice));
 const fields = sql`c.id, c.version, c.customer_id, c.unit_id`;
 
+/**
+ * Wraps each UUID parameter of `condition` in a subquery, which hides its value from the planner.
+ * Row counts per user are so skewed that PostgreSQL would otherwise re-plan every sync.
+ */
+function hideIdsFromPlanner(condition: Sql): Sql {
+  const subqueries = condition.values.map((id) => sql`(select ${id}::uuid)`);
+  return new Sql(condition.strings, subqueries);
+}
+
 /** Unclosed complaints, newest first, and then the recently closed. */
 function recentComplaints(user: Person, since: Sql): Sql {
   const newest = sql`order by closed desc, created_at desc, id limit ${deviceLimit}`;
@@ -19,7 +28,7 @@ function recentComplaints(user: Person, since: Sql): Sql {
     (readable) => sql`
       select ${fields}, c.created_at, coalesce(c.closed_at, 'infinity') as closed
       from complaints c
-      where ${readable}
+      where ${hideIdsFromPlanner(readable)}
         and coalesce(c.closed_at, 'infinity') > ${since}
       ${newest}`,
   );
