@@ -51,25 +51,3 @@ export function toOrder(submission: Submission, receivedAt: Instant): Order {
   const complaintId = typeof named === 'string' && isId(named) ? named : null;
   return { ...facts, input: unchecked, complaintId, refusal };
 }
-
-/**
- * Gathers each complaint's orders, so that they share a transaction. Orders that reach beyond their
- * complaint, such as two swaps of one unit, still run in the order they were made.
- */
-export function groupByComplaint(orders: Order[]): Order[][] {
-  const groups: Order[][] = [];
-  const latestGroupOf = new Map<string | null, number>();
-  let latestReachingGroup = 0;
-
-  for (const order of orders) {
-    const reachesOut = order.command?.needs !== undefined;
-    const own = order.complaintId ? latestGroupOf.get(order.complaintId) : undefined;
-    const canJoin = own !== undefined && (!reachesOut || own >= latestReachingGroup);
-    const index = canJoin ? own : groups.push([]) - 1;
-
-    groups[index]?.push(order);
-    latestGroupOf.set(order.complaintId, index);
-    if (reachesOut) latestReachingGroup = index;
-  }
-  return groups;
-}

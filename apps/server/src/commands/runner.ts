@@ -5,8 +5,8 @@ import { DatabaseUnavailable } from '../database/errors';
 import { inJournal } from '../journal/journal';
 import type { Services } from '../services';
 import { refusalOfDuplicate } from './duplicates';
-import { groupByComplaint, toOrder, type Order, type Submission } from './order';
-import { decide, runGroup } from './run-group';
+import { toOrder, type Order, type Submission } from './order';
+import { decide, getComplaintIds, runBatch } from './run-batch';
 
 function outcomeOfError({ log }: Services, order: Order, error: unknown): Outcome {
   const refusal = refusalOfDuplicate(error);
@@ -26,25 +26,25 @@ export async function runOrders(
   const { timeZone } = services.settings.organisation;
   const outcomes = new Map<Order, Outcome>();
 
-  async function run(group: Order[]): Promise<void> {
+  async function runInTransaction(batch: Order[]): Promise<void> {
     try {
-      const groupOutcomes = await inJournal(
+      const batchOutcomes = await inJournal(
         services,
-        (journal) => runGroup({ journal, actor, timeZone }, group, outcomes),
+        (journal) => runBatch({ journal, actor, timeZone }, batch, outcomes),
         { originSessionId },
       );
-      for (const [order, outcome] of groupOutcomes) outcomes.set(order, outcome);
+      for (const [order, outcome] of batchOutcomes) outcomes.set(order, outcome);
     } catch (error) {
       if (error instanceof DatabaseUnavailable) throw error;
-      // The group was rolled back. Run one at a time, its fault stays with the order that has it.
-      for (const order of group) {
-        if (group.length === 1) outcomes.set(order, outcomeOfError(services, order, error));
-        else await run([order]);
+      // The batch was rolled back. A transaction for each order confines the error to its cause.
+      for (const order of batch) {
+        if (batch.length === 1) outcomes.set(order, outcomeOfError(services, order, error));
+        else await runInTransaction([order]);
       }
     }
   }
 
-  for (const group of groupByComplaint(orders)) await run(group);
+  if (orders.length > 0) await runInTransaction(orders);
   return orders.map((order) => outcomes.get(order) ?? { outcome: 'waiting' });
 }
 
@@ -67,8 +67,8 @@ export function rehearseCommand(
   const { timeZone } = services.settings.organisation;
 
   return inJournal(services, async (journal) => {
-    const complaint = order.complaintId ? await journal.open(order.complaintId) : undefined;
-    const run = { journal, actor, timeZone, complaint };
+    const complaints = await journal.lockComplaints(getComplaintIds([order]));
+    const run = { journal, actor, timeZone, complaints };
     const decision = await decide(run, order, { ticketNo: null });
     return isRefusal(decision) ? decision : undefined;
   });

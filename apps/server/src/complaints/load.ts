@@ -29,9 +29,8 @@ async function lockAndLoad(tx: Queryable, which: Sql): Promise<Locked[]> {
   return locked.length === loaded.length ? loaded : lockAndLoad(tx, which);
 }
 
-export async function lockComplaint(tx: Queryable, id: string): Promise<Locked | undefined> {
-  const [locked] = await lockAndLoad(tx, sql`c.id = ${id}`);
-  return locked;
+export async function lockComplaintsById(tx: Queryable, ids: string[]): Promise<Locked[]> {
+  return ids.length > 0 ? lockAndLoad(tx, sql`c.id ${isOneOf(ids)}`) : [];
 }
 
 export async function lockComplaintsOfCustomer(

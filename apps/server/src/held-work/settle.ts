@@ -7,7 +7,7 @@ import { RefusalError } from '@fsc/domain/refusals';
 import { uniq } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { toOrder } from '../commands/order';
-import { apply, type Run } from '../commands/run-group';
+import { apply, type Run } from '../commands/run-batch';
 import type { Queryable } from '../database/database';
 import { fieldsOf, recordJson } from '../database/json';
 import { inJournal } from '../journal/journal';
@@ -55,12 +55,13 @@ export function settleHeldWork(
   state: keyof typeof actions,
 ): Promise<Settlement> {
   return inJournal(services, async (journal) => {
-    const complaint = await journal.open(choice.complaintId);
+    const complaints = await journal.lockComplaints([choice.complaintId]);
+    const complaint = complaints.get(choice.complaintId);
     if (!complaint || !mayManage(supervisor, complaint)) throw new RefusalError('not-permitted');
     if (complaint.status === 'Closed') throw new RefusalError('complaint-closed');
 
     const { timeZone } = services.settings.organisation;
-    const run: Run = { journal, actor: supervisor, timeZone, complaint };
+    const run: Run = { journal, actor: supervisor, timeZone, complaints };
     const decided = { state, obstacle: null, decidedAt: services.clock.now() };
     const settled: Authored[] = [];
     const changes: Change[] = [];
@@ -77,7 +78,8 @@ export function settleHeldWork(
     if (changes.length > 0) journal.record([{ action, changes }], stamp);
     if (settled.length > 0) {
       const detail = summaryOf(settled);
-      journal.record([{ action, complaint: run.complaint, detail, changes: [] }], stamp);
+      const updated = complaints.get(complaint.id);
+      journal.record([{ action, complaint: updated, detail, changes: [] }], stamp);
     }
     return { settled: settled.length, stillHeld: changes.length - settled.length };
   });

@@ -2,7 +2,7 @@ import type { Step } from '@fsc/domain/changes/step';
 import type { ComplaintFile } from '@fsc/domain/complaints/document';
 import type { Version } from '@fsc/domain/sync/protocol';
 import { audit, type AuditedStep, type Stamp } from '../audit/chain';
-import { lockComplaint } from '../complaints/load';
+import { lockComplaintsById } from '../complaints/load';
 import type { Transaction } from '../database/database';
 import { lostRace } from '../database/errors';
 import { buildLiveEvents } from '../live/events';
@@ -17,8 +17,8 @@ const ATTEMPTS = 3;
 /** The one way that business data is written: by commands, jobs and imports alike. */
 export interface Journal {
   tx: Transaction;
-  /** Locks and loads a complaint. Its viewers then get the changed document over the socket. */
-  open: (complaintId: string) => Promise<ComplaintFile | undefined>;
+  /** Locks and loads those of `ids` that exist. Their viewers get a push after any change. */
+  lockComplaints: (ids: string[]) => Promise<Map<string, ComplaintFile>>;
   /** Adds steps to the next write, and returns them as audited. Times default to now. */
   record: (steps: Step[], stamp: Pick<Stamp, 'actorId'> & Partial<Stamp>) => Step[];
   addReceipt: (receipt: Receipt) => void;
@@ -56,10 +56,10 @@ function createJournal({ clock, media }: Services, tx: Transaction, written: Wri
 
   return {
     tx,
-    async open(complaintId) {
-      const locked = await lockComplaint(tx, complaintId);
-      if (locked) written.openedVersions.set(complaintId, locked.version);
-      return locked?.file;
+    async lockComplaints(ids) {
+      const locked = await lockComplaintsById(tx, ids);
+      for (const { file, version } of locked) written.openedVersions.set(file.id, version);
+      return new Map(locked.map(({ file }) => [file.id, file]));
     },
     record(newSteps, { actorId, receivedAt = clock.now(), at = receivedAt }) {
       const audited = audit(newSteps, { actorId, at, receivedAt }).map(withHistoryRenewed);

@@ -8,15 +8,23 @@ import { sqlName } from '../database/json';
 
 type Fields = Record<string, unknown>;
 
-/** One statement can change a row only once, so each row's changes are merged. */
+/**
+ * One statement can change a row only once, so each row's changes are merged. An insert that reuses
+ * an existing row's id stays separate, so that the primary key rejects it.
+ */
 function mergeByRow(changes: Change[]): Change[] {
   const merged = new Map<string, Change>();
+  const duplicateInserts: Change[] = [];
   for (const change of changes) {
     const key = `${change.table}/${change.id}`;
+    if (!change.before && merged.get(key)?.after) {
+      duplicateInserts.push(change);
+      continue;
+    }
     const { before, after } = merged.get(key) ?? change;
     merged.set(key, { ...change, before, after: change.after && { ...after, ...change.after } });
   }
-  return [...merged.values()].filter(({ before, after }) => before ?? after);
+  return [...merged.values(), ...duplicateInserts].filter(({ before, after }) => before ?? after);
 }
 
 /** Search compares folded names, and folding is a rule of the domain, not of the database. */

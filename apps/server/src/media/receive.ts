@@ -25,7 +25,8 @@ function isSameFile(one: Promised, other: Promised): boolean {
 async function admit(services: Services, file: Promised): Promise<void> {
   const { media } = services;
   const hasRecord = await inJournal(services, async (journal) => {
-    const complaint = await journal.open(file.complaintId);
+    const complaints = await journal.lockComplaints([file.complaintId]);
+    const complaint = complaints.get(file.complaintId);
     const item = complaint?.evidence.find(({ id }) => id === file.id);
     if (!complaint || !item || !isSameFile(item, file)) return false;
     if (item.uploadState === 'done') return true;

@@ -13,10 +13,11 @@ import Joi from 'joi';
 import sql from 'sql-template-tag';
 import { commandKey } from '../commands/key';
 import { toOrder, type Order } from '../commands/order';
+import { getComplaintIds } from '../commands/run-batch';
 import { runOrders } from '../commands/runner';
 import type { Services } from '../services';
 import { changesForDevice } from './compare';
-import { documentText, withRawField } from './raw-document';
+import { encodeSyncReply } from './raw-document';
 
 /** Only the envelope is checked here, so that one bad command cannot jam those around it. */
 const syncRequest = Joi.object<SyncRequest>({
@@ -48,7 +49,7 @@ function getTouchedKeys(
   orders: Order[],
   outcomes: Outcome[],
 ): string[] {
-  const complaintIds = [...orders.flatMap(({ complaintId }) => complaintId ?? []), ...refresh];
+  const complaintIds = [...getComplaintIds(orders), ...refresh];
   const heldIds = outcomes.flatMap((answer) =>
     answer.outcome === 'held' ? answer.heldWorkId : [],
   );
@@ -77,7 +78,6 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
       organisation: services.settings.organisation,
       serverTime: services.clock.now(),
     };
-    const documentsJson = `[${documents.map(documentText).join(',')}]`;
-    return reply.type('application/json').send(withRawField(answer, 'documents', documentsJson));
+    return reply.type('application/json; charset=utf-8').send(encodeSyncReply(answer, documents));
   });
 }

@@ -1,7 +1,6 @@
 import type { Person } from '@fsc/domain/accounts/user';
 import { timelineEntryOf } from '@fsc/domain/audit/timeline';
-import { applyStep, fileOpenedBy } from '@fsc/domain/changes/apply';
-import type { Step } from '@fsc/domain/changes/step';
+import { applyToComplaints, fileOpenedBy } from '@fsc/domain/changes/apply';
 import { evaluate, type Decision } from '@fsc/domain/commands/command';
 import { commands } from '@fsc/domain/commands/registry';
 import type { ComplaintDocument } from '@fsc/domain/complaints/document';
@@ -42,17 +41,6 @@ export function decideLocally(scene: Scene, { name, input, complaintId, at }: Ac
   }
 }
 
-function applyToAll(complaints: Map<string, ComplaintDocument>, step: Step): void {
-  const opened = fileOpenedBy(step);
-  if (opened) complaints.set(opened.id, { ...opened, audit: [], history: [], people: {} });
-
-  const isShared = step.changes.some(({ table }) => table === 'customers' || table === 'units');
-  const touched = isShared ? complaints.values() : [complaints.get(step.complaint?.id ?? '')];
-  for (const complaint of touched) {
-    if (complaint) complaints.set(complaint.id, applyStep(complaint, step));
-  }
-}
-
 /** A command that no longer replays changes nothing here. Only the server can refuse it. */
 function playOn(view: View, confirmed: Scene, entries: OutboxEntry[]): View {
   const complaints = new Map(view.complaints);
@@ -64,7 +52,10 @@ function playOn(view: View, confirmed: Scene, entries: OutboxEntry[]): View {
     const steps = isRefusal(decision) ? [] : decision;
 
     for (const step of steps) {
-      applyToAll(complaints, step);
+      const created = fileOpenedBy(step);
+      if (created) complaints.set(created.id, { ...created, audit: [], history: [], people: {} });
+      applyToComplaints(complaints, step);
+
       const complaint = complaints.get(step.complaint?.id ?? '');
       const event = timelineEntryOf(step, scene.actor.id, entry.at);
       if (complaint)

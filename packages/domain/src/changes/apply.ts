@@ -35,9 +35,21 @@ function applyChange<File extends ComplaintFile>(file: File, change: Change): Fi
 }
 
 /** The complaint after a step. It is the same object when the step does not touch it. */
-export function applyStep<File extends ComplaintFile>(file: File, step: Step): File {
+function applyStep<File extends ComplaintFile>(file: File, step: Step): File {
   const sited = step.site && step.complaint?.id === file.id ? { ...file, ...step.site } : file;
   return step.changes.reduce(applyChange, sited);
+}
+
+/** Updates `complaints` in place: the step's own, and any that share a customer or unit it changes. */
+export function applyToComplaints<File extends ComplaintFile>(
+  complaints: Map<string, File>,
+  step: Step,
+): void {
+  const isShared = step.changes.some(({ table }) => table === 'customers' || table === 'units');
+  const touched = isShared ? complaints.values() : [complaints.get(step.complaint?.id ?? '')];
+  for (const complaint of touched) {
+    if (complaint) complaints.set(complaint.id, applyStep(complaint, step));
+  }
 }
 
 /** The complaint that a step opens, if it opens one. */

@@ -1,28 +1,39 @@
 import type { Person } from '@fsc/domain/accounts/user';
-import { applyStep, fileOpenedBy } from '@fsc/domain/changes/apply';
+import { applyToComplaints, fileOpenedBy } from '@fsc/domain/changes/apply';
 import { evaluate, type Decision } from '@fsc/domain/commands/command';
 import type { Needs } from '@fsc/domain/commands/look-ups';
 import type { ComplaintFile } from '@fsc/domain/complaints/document';
 import { isRefusal, type Refusal } from '@fsc/domain/refusals';
 import type { Outcome } from '@fsc/domain/sync/protocol';
 import { isDroppedWhenRefused, waitsBehind } from '@fsc/domain/sync/waiting';
+import { compact, uniq } from 'es-toolkit';
 import { holdIfLate } from '../held-work/hold';
 import type { Journal } from '../journal/journal';
 import { lookUp } from './look-ups';
 import type { Order } from './order';
 import { findReceipts } from './receipts';
 
-/** One transaction's work: who is acting, and their complaint as it stands so far. */
+/** The state of one transaction. */
 export interface Run {
   journal: Journal;
   actor: Person;
   timeZone: string;
-  complaint?: ComplaintFile;
+  /** The locked complaints by id, with every recorded step applied. */
+  complaints: Map<string, ComplaintFile>;
+}
+
+function getComplaint({ complaints }: Run, { complaintId }: Order): ComplaintFile | undefined {
+  return complaintId ? complaints.get(complaintId) : undefined;
+}
+
+export function getComplaintIds(orders: Order[]): string[] {
+  return uniq(compact(orders.map(({ complaintId }) => complaintId)));
 }
 
 export async function decide(run: Run, order: Order, without: Needs = {}): Promise<Decision> {
   if (order.refusal) return order.refusal;
-  const { journal, actor, timeZone, complaint } = run;
+  const { journal, actor, timeZone } = run;
+  const complaint = getComplaint(run, order);
   const { command, input, receivedAt } = order;
 
   const needs = command.needs?.(input, complaint);
@@ -39,7 +50,8 @@ function timeOf({ at }: Order, complaint: ComplaintFile | undefined): string {
 }
 
 async function turnDown(run: Run, order: Order, refusal: Refusal): Promise<Outcome> {
-  const { journal, actor, timeZone, complaint } = run;
+  const { journal, actor, timeZone } = run;
+  const complaint = getComplaint(run, order);
   const refused: Outcome = { outcome: 'refused', refusal };
   if (!order.isQueued || !complaint) return refused;
 
@@ -47,18 +59,21 @@ async function turnDown(run: Run, order: Order, refusal: Refusal): Promise<Outco
   return (await holdIfLate(journal, { actor, complaint, ...times }, order, refusal)) ?? refused;
 }
 
-/** Decides an order, records its steps and brings the run's complaint up to date. */
+/** Decides an order, records its steps and applies them to `run.complaints`. */
 export async function apply(run: Run, order: Order): Promise<Outcome> {
   const decision = await decide(run, order);
   if (isRefusal(decision)) return turnDown(run, order, decision);
 
-  const at = timeOf(order, run.complaint);
+  const at = timeOf(order, getComplaint(run, order));
   const stamp = { actorId: run.actor.id, at, receivedAt: order.receivedAt };
   for (const step of run.journal.record(decision, stamp)) {
-    const before = run.complaint ?? fileOpenedBy(step);
-    run.complaint = before && applyStep(before, step);
+    const created = fileOpenedBy(step);
+    if (created) run.complaints.set(created.id, created);
+    applyToComplaints(run.complaints, step);
   }
-  return { outcome: 'applied', complaintId: run.complaint?.id, ticketNo: run.complaint?.ticketNo };
+
+  const complaint = getComplaint(run, order);
+  return { outcome: 'applied', complaintId: complaint?.id, ticketNo: complaint?.ticketNo };
 }
 
 function isStuck(order: Order, { outcome }: Outcome): boolean {
@@ -67,21 +82,20 @@ function isStuck(order: Order, { outcome }: Outcome): boolean {
 }
 
 /**
- * Runs one complaint's orders: lock, load, look for receipts, then allow and decide each in turn.
- * `earlier` holds the outcomes of the request's previous groups.
+ * Locks and loads the complaints of `orders`, finds their receipts, then decides each order in turn.
+ * `earlier` holds the outcomes of the request's previous transactions.
  */
-export async function runGroup(
-  { journal, actor, timeZone }: Run,
+export async function runBatch(
+  { journal, actor, timeZone }: Omit<Run, 'complaints'>,
   orders: Order[],
   earlier: Map<Order, Outcome>,
 ): Promise<Map<Order, Outcome>> {
-  const complaintId = orders[0]?.complaintId;
-  const [complaint, receipts] = await Promise.all([
-    complaintId ? journal.open(complaintId) : undefined,
+  const [complaints, receipts] = await Promise.all([
+    journal.lockComplaints(getComplaintIds(orders)),
     findReceipts(journal.tx, actor.id, orders),
   ]);
 
-  const run: Run = { journal, actor, timeZone, complaint };
+  const run: Run = { journal, actor, timeZone, complaints };
   const stuck = [...earlier].filter((entry) => isStuck(...entry)).map(([order]) => order);
   const outcomes = new Map<Order, Outcome>();
 
