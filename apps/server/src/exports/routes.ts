@@ -1,6 +1,6 @@
 import { parse } from '@fsc/domain/input/validate';
 import { RefusalError } from '@fsc/domain/refusals';
-import { complaintFilters } from '@fsc/domain/search/filters';
+import { complaintFilters } from '@fsc/domain/search/filter-schemas';
 import { wallTimeOf } from '@fsc/domain/time/calendar';
 import { exportKinds, mayExport, type ExportKind } from '@fsc/domain/transfers/kinds';
 import type { FastifyInstance } from 'fastify';

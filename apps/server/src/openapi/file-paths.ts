@@ -4,7 +4,7 @@ import {
   signaturePath,
   uploadPath,
 } from '@fsc/domain/evidence/transfer';
-import { complaintFilters } from '@fsc/domain/search/filters';
+import { complaintFilters } from '@fsc/domain/search/filter-schemas';
 import { exportKinds, importKinds } from '@fsc/domain/transfers/kinds';
 import { PROGRESS_TYPE } from '@fsc/domain/transfers/options';
 import { plainOptions } from '../imports/options';

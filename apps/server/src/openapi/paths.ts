@@ -1,6 +1,6 @@
 import { passwordChangeInput, signInInput } from '@fsc/domain/accounts/credentials';
 import { commands } from '@fsc/domain/commands/registry';
-import { pageQuery } from '@fsc/domain/search/filters';
+import { pageQuery } from '@fsc/domain/search/filter-schemas';
 import { lowerCase, upperFirst } from 'es-toolkit';
 import { commandKey } from '../commands/key';
 import { reply } from './replies';

@@ -3,7 +3,7 @@ import type { Workload } from '@fsc/domain/complaints/workload';
 import { id } from '@fsc/domain/input/fields';
 import { parse } from '@fsc/domain/input/validate';
 import { RefusalError } from '@fsc/domain/refusals';
-import { pageQuery } from '@fsc/domain/search/filters';
+import { pageQuery } from '@fsc/domain/search/filter-schemas';
 import { queues, type QueueCounts } from '@fsc/domain/search/queues';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';

@@ -1,9 +1,5 @@
-import {
-  filterParams,
-  filterQuery,
-  filtersIn,
-  type ComplaintFilters,
-} from '@fsc/domain/search/filters';
+import { parseFilters } from '@fsc/domain/search/filter-schemas';
+import { filterParams, filterQuery, type ComplaintFilters } from '@fsc/domain/search/filters';
 import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, type Ref } from 'react';
 import { PAUSE_IN_TYPING_MS } from './use-settled';
@@ -26,6 +22,11 @@ export function pushComplaint(id: string, filters: ComplaintFilters): void {
   router.push({ pathname: `/complaints/${id}`, params: { ...filterParams(filters), ...tab } });
 }
 
+/** A normal launch has no `params`. Skipping validation then keeps joi from loading before the list. */
+function extractFilterQuery(params: Record<string, unknown>): string {
+  return Object.keys(params).length > 0 ? filterQuery(parseFilters(params)) : '';
+}
+
 /**
  * Keeps the list's filters and the address in step. It is a component of its own, which draws
  * nothing, so that navigating does not redraw the list.
@@ -33,7 +34,7 @@ export function pushComplaint(id: string, filters: ComplaintFilters): void {
 export function ListAddress({ ref, filters, onChange }: Props): null {
   const pathname = usePathname();
   const params = useGlobalSearchParams();
-  const inAddress = useMemo(() => filterQuery(filtersIn(params)), [params]);
+  const inAddress = useMemo(() => extractFilterQuery(params), [params]);
   const wanted = filterQuery(filters);
   const isHome = pathname === '/';
   const carriesFilters = isHome || COMPLAINT_PATH.test(pathname);
@@ -46,7 +47,7 @@ export function ListAddress({ ref, filters, onChange }: Props): null {
     if (!carriesFilters) return;
     const isNew = inAddress !== (lastHeld.current.get(pathname) ?? '');
     if (isNew && (isHome || inAddress !== '')) {
-      onChange(filtersIn(Object.fromEntries(new URLSearchParams(inAddress))));
+      onChange(parseFilters(Object.fromEntries(new URLSearchParams(inAddress))));
     }
     if (isHome) lastHeld.current.clear();
     lastHeld.current.set(pathname, inAddress);

@@ -1,8 +1,8 @@
 import { isAdmin } from '@fsc/domain/access/permissions';
 import { statuses, statusLabels, type Status } from '@fsc/domain/complaints/complaint';
 import { validate } from '@fsc/domain/input/validate';
+import { complaintFilters } from '@fsc/domain/search/filter-schemas';
 import {
-  complaintFilters,
   dateLabels,
   filterParams,
   type ComplaintFilters,
