@@ -2,7 +2,7 @@ import { ticketLabel } from '@fsc/domain/complaints/complaint';
 import { siteOf } from '@fsc/domain/complaints/document';
 import { nextStepFor } from '@fsc/domain/complaints/next-step';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Inline } from '../kit/layout';
 import { Tabs } from '../kit/tabs';
 import { useUser } from '../session/state';
@@ -12,6 +12,12 @@ import { DueBadge, PriorityBadge, StatusBadge } from './badges';
 import { useComplaint } from './context';
 import { NextStepButton } from './next-step-button';
 import { complaintTabs } from './tabs';
+
+const ComplaintTabs = memo(function ComplaintTabs({ selected }: { selected: string }): ReactNode {
+  return (
+    <Tabs tabs={complaintTabs} selected={selected} onSelect={(tab) => router.setParams({ tab })} />
+  );
+});
 
 export function DetailScreen(): ReactNode {
   const complaint = useComplaint();
@@ -36,11 +42,7 @@ export function DetailScreen(): ReactNode {
             <PriorityBadge priority={complaint.priority} />
             <DueBadge complaint={complaint} />
           </Inline>
-          <Tabs
-            tabs={complaintTabs}
-            selected={key}
-            onSelect={(next) => router.setParams({ tab: next })}
-          />
+          <ComplaintTabs selected={key} />
         </>
       }
     >

@@ -1,6 +1,5 @@
 import type { ComplaintCard } from '@fsc/domain/complaints/document';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { NavigationAwareActivity } from 'expo-router';
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { space, useIsDesk } from '../kit/theme';
@@ -49,16 +48,13 @@ export function CardList(props: Props): ReactNode {
 
   if (useIsDesk()) return <FlatList {...list} ref={plain} windowSize={5} maxToRenderPerBatch={4} />;
   return (
-    // Under another screen the cards rest. A browser would also measure them all as empty there.
-    <NavigationAwareActivity hideWhenNestedAtLevel={1}>
-      <FlashList
-        {...list}
-        ref={recycler}
-        drawDistance={DRAWN_BEYOND_EDGE}
-        CellRendererComponent={RecycledCell}
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
-    </NavigationAwareActivity>
+    <FlashList
+      {...list}
+      ref={recycler}
+      drawDistance={DRAWN_BEYOND_EDGE}
+      CellRendererComponent={RecycledCell}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import { filterQuery, type ComplaintFilters } from '@fsc/domain/search/filters';
 import { xor } from 'es-toolkit';
-import { router } from 'expo-router';
+import { NavigationAwareActivity, router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
@@ -27,6 +27,15 @@ import { ListEnd } from './list-end';
 import { SearchBar } from './search-bar';
 import { SkipLink } from './skip-link';
 import { useCards } from './use-cards';
+
+/**
+ * On a phone, defers rendering while another screen covers the list. A browser would also measure
+ * every covered card as empty. A desk's list is outside the stack and always visible.
+ */
+function PausedWhileCovered({ children }: { children: ReactNode }): ReactNode {
+  if (useIsDesk()) return children;
+  return <NavigationAwareActivity hideWhenNestedAtLevel={1}>{children}</NavigationAwareActivity>;
+}
 
 export const ComplaintList = memo(function ComplaintList(): ReactNode {
   const [filters, setFilters] = useState<ComplaintFilters>({});
@@ -78,60 +87,62 @@ export const ComplaintList = memo(function ComplaintList(): ReactNode {
       <ListAddress ref={address} filters={filters} onChange={setFilters} />
       {isDesk && <View ref={listStart} tabIndex={-1} />}
       <SkipLink label="Skip the list" onPress={() => listEnd.current?.focus()} />
-      <Screen
-        title="Complaints"
-        back="never"
-        scroll="none"
-        actions={checkedIds ? <Button label="Done" onPress={stopChoosing} /> : actions}
-        header={
-          <>
-            {!isOnline && <Banner icon={WifiOff} text={offline} />}
-            {checkedIds ? (
-              <BulkAssign cards={cards} checkedIds={checkedIds} onCheck={setCheckedIds} />
-            ) : (
-              <SearchBar filters={filters} onChange={setFilters} />
-            )}
-          </>
-        }
-      >
-        {isOnline && !hasCache ? (
-          <Loading label="Fetching your complaints" />
-        ) : (
-          <CardList
-            cards={cards}
-            scrollKey={query}
-            onEndReached={list.onEndReached}
-            header={
-              <>
-                {runsDesk && (
-                  <View style={{ display: filters.q ? 'none' : 'flex' }}>
-                    <QueueTiles chosen={filters.queue} onChange={setFilters} />
-                  </View>
-                )}
-                <Inline wrap style={{ rowGap: 0 }}>
-                  <FilterChips filters={filters} example={cards[0]} onChange={setFilters} />
-                </Inline>
-              </>
-            }
-            renderCard={(card) => (
-              <Card
-                complaint={card}
-                isChecked={checkedIds?.includes(card.id)}
-                onPress={checkedIds ? toggle : open}
-                openCardRef={openCard}
-              />
-            )}
-            footer={
-              <ListEnd
-                list={list}
-                isFiltered={query !== ''}
-                onClear={() => setFilters({})}
-                onNew={logComplaint}
-              />
-            }
-          />
-        )}
-      </Screen>
+      <PausedWhileCovered>
+        <Screen
+          title="Complaints"
+          back="never"
+          scroll="none"
+          actions={checkedIds ? <Button label="Done" onPress={stopChoosing} /> : actions}
+          header={
+            <>
+              {!isOnline && <Banner icon={WifiOff} text={offline} />}
+              {checkedIds ? (
+                <BulkAssign cards={cards} checkedIds={checkedIds} onCheck={setCheckedIds} />
+              ) : (
+                <SearchBar filters={filters} onChange={setFilters} />
+              )}
+            </>
+          }
+        >
+          {isOnline && !hasCache ? (
+            <Loading label="Fetching your complaints" />
+          ) : (
+            <CardList
+              cards={cards}
+              scrollKey={query}
+              onEndReached={list.onEndReached}
+              header={
+                <>
+                  {runsDesk && (
+                    <View style={{ display: filters.q ? 'none' : 'flex' }}>
+                      <QueueTiles chosen={filters.queue} onChange={setFilters} />
+                    </View>
+                  )}
+                  <Inline wrap style={{ rowGap: 0 }}>
+                    <FilterChips filters={filters} example={cards[0]} onChange={setFilters} />
+                  </Inline>
+                </>
+              }
+              renderCard={(card) => (
+                <Card
+                  complaint={card}
+                  isChecked={checkedIds?.includes(card.id)}
+                  onPress={checkedIds ? toggle : open}
+                  openCardRef={openCard}
+                />
+              )}
+              footer={
+                <ListEnd
+                  list={list}
+                  isFiltered={query !== ''}
+                  onClear={() => setFilters({})}
+                  onNew={logComplaint}
+                />
+              }
+            />
+          )}
+        </Screen>
+      </PausedWhileCovered>
       <SkipLink
         label="Return to the list"
         onPress={() => (openCard.current ?? listStart.current)?.focus()}
