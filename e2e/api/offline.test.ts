@@ -194,3 +194,15 @@ test("a record's time is the phone's, corrected, between the last contact and it
   expect(setBack.createdAt).toBe(lastContact);
   expect(setForward.createdAt).toBe(setForward.receivedAt);
 });
+
+test('a pending record treats an undefined form field as omitted, as the server does', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('technician');
+  const note = newLog(complaintId('open'));
+  phone.goOffline();
+
+  await phone.session.submit('addWorkLog', { ...note, pass: undefined, value: undefined });
+
+  expect(phone.complaint(note.complaintId).workLogs).toMatchObject([{ pass: null, value: null }]);
+});

@@ -40,14 +40,17 @@ export function createOutbox(workspace: Workspace, sync: () => Promise<void>): O
     return undefined;
   }
 
-  async function ifSound(
+  async function validateAndSave(
     name: CommandName,
     typed: object,
-    keep: (input: object) => Promise<Refusal | undefined>,
+    saveInput: (input: object) => Promise<Refusal | undefined>,
   ): Promise<Refusal | undefined> {
-    const { value: input, refusal } = validate(commands[name].input, typed);
+    const { value, refusal } = validate(commands[name].input, typed);
     if (refusal) return refusal;
-    return (await askServerFirst(workspace, sync, { name, input })) ?? keep(input);
+
+    // JSON drops `undefined` fields, so replay sees exactly the input that the server will receive.
+    const input: object = JSON.parse(JSON.stringify(value));
+    return (await askServerFirst(workspace, sync, { name, input })) ?? saveInput(input);
   }
 
   /** Decided while the outbox is locked, so that a second tap sees the first. */
@@ -91,8 +94,9 @@ export function createOutbox(workspace: Workspace, sync: () => Promise<void>): O
   }
 
   return {
-    submit: (name, typed, at = now()) => ifSound(name, typed, (input) => enqueue(name, input, at)),
-    correct: (entry, typed) => ifSound(entry.name, typed, (input) => resend(entry, input)),
+    submit: (name, typed, at = now()) =>
+      validateAndSave(name, typed, (input) => enqueue(name, input, at)),
+    correct: (entry, typed) => validateAndSave(entry.name, typed, (input) => resend(entry, input)),
     retry: (entry) => resend(entry),
     // A pending entry may have reached the server already, so it cannot be taken back.
     async discard({ id }) {
