@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { lostRace } from '@fsc/server/database/errors';
+import { noop } from 'es-toolkit';
+import sql from 'sql-template-tag';
 import { expect } from 'vitest';
 import { newPhoto, newSwap, resolving } from '../support/field-work';
 import { holdLock, writeLock } from '../support/locks';
@@ -100,4 +103,16 @@ test('a log that races Close and loses is kept as late work', async ({ server })
   expect(synced.body.outcomes).toMatchObject([{ outcome: 'held' }]);
   expect(synced.body.documents.at(-1).body).toMatchObject({ isLate: true, input: log.input });
   expect((await supervisor.complaint(done)).audit.at(-1).toStatus).toBe('Closed');
+});
+
+test('a transaction fails with its first error, so that a deadlock is retried', async ({
+  server,
+}) => {
+  const transaction = server.services.db.transaction(async (tx) => {
+    // As in a `Promise.all` of look-ups, where the second query's rejection can arrive first.
+    tx.rows(sql`do 'begin raise deadlock_detected; end'`).catch(noop);
+    await tx.rows(sql`select 1`);
+  });
+
+  await expect(transaction).rejects.toSatisfy(lostRace);
 });

@@ -57,8 +57,17 @@ async function runTransaction<Result>(
   client: pg.PoolClient,
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const { rows } = queryableOn(client);
+  const connection = queryableOn(client);
   const pendingQueries: Promise<unknown>[] = [];
+  let firstError: unknown;
+
+  /** One failure aborts every later query, so each of those rejects with the original error. */
+  function queryRows<Row extends object>(query: Sql, options?: QueryOptions): Promise<Row[]> {
+    return connection.rows<Row>(query, options).catch((error: unknown) => {
+      firstError ??= error;
+      throw firstError;
+    });
+  }
 
   function commitWith(query: Promise<unknown>): void {
     pendingQueries.push(query);
@@ -67,7 +76,7 @@ async function runTransaction<Result>(
 
   try {
     commitWith(client.query('begin').catch(rethrowQueryError));
-    const result = await work({ rows, commitWith });
+    const result = await work({ rows: queryRows, commitWith });
     await Promise.all([...pendingQueries, client.query('commit').catch(rethrowQueryError)]);
     client.release();
     return result;
@@ -76,8 +85,6 @@ async function runTransaction<Result>(
       () => client.release(),
       () => client.release(true),
     );
-    // A write that failed makes every later query fail too, and it is the one to report.
-    await Promise.all(pendingQueries);
     throw error;
   }
 }
