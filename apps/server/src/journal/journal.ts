@@ -10,7 +10,7 @@ import { removeDeletedMedia } from '../media/deleted';
 import { deliverNotifications } from '../notifications/deliver';
 import type { Services } from '../services';
 import { withHistoryRenewed } from './history';
-import { saveStatement, type Receipt } from './save';
+import { buildSaveStatements, saveStatement, type Receipt } from './save';
 
 const ATTEMPTS = 3;
 
@@ -46,12 +46,14 @@ function createJournal({ clock, media }: Services, tx: Transaction, written: Wri
   let receipts: Receipt[] = [];
 
   async function save(): Promise<void> {
-    const statement = saveStatement(steps, receipts);
+    const statements = buildSaveStatements(steps, receipts);
     written.steps = written.steps.concat(steps);
     steps = [];
     receipts = [];
-    const notifications = await tx.rows<{ id: string }>(statement);
-    for (const { id } of notifications) written.notificationIds.push(id);
+    const notifications = await Promise.all(
+      statements.map((statement) => tx.rows<{ id: string }>(statement)),
+    );
+    for (const { id } of notifications.flat()) written.notificationIds.push(id);
   }
 
   return {

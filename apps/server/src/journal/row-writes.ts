@@ -1,4 +1,5 @@
 import type { Change } from '@fsc/domain/changes/change';
+import type { Step } from '@fsc/domain/changes/step';
 import type { Table } from '@fsc/domain/changes/tables';
 import { fold } from '@fsc/domain/search/fold';
 import { mapKeys } from 'es-toolkit';
@@ -8,23 +9,38 @@ import { sqlName } from '../database/json';
 
 type Fields = Record<string, unknown>;
 
+function getRowKey({ table, id }: Change): string {
+  return `${table}/${id}`;
+}
+
 /**
- * One statement can change a row only once, so each row's changes are merged. An insert that reuses
- * an existing row's id stays separate, so that the primary key rejects it.
+ * Splits `steps` into groups that can each share a statement. Only an update can merge into a row's
+ * earlier change: a merged insert or delete would bypass the primary key and keep the old `position`.
  */
+export function groupMergeableSteps<Kind extends Step>(steps: Kind[]): Kind[][] {
+  const groups: Kind[][] = [[]];
+  const changedRowKeys = new Set<string>();
+  for (const step of steps) {
+    const insertsAndDeletes = step.changes.filter(({ before, after }) => !before || !after);
+    if (insertsAndDeletes.some((change) => changedRowKeys.has(getRowKey(change)))) {
+      groups.push([]);
+      changedRowKeys.clear();
+    }
+    groups.at(-1)?.push(step);
+    for (const change of step.changes) changedRowKeys.add(getRowKey(change));
+  }
+  return groups;
+}
+
+/** One statement can change a row only once, so each row's changes are merged. */
 function mergeByRow(changes: Change[]): Change[] {
   const merged = new Map<string, Change>();
-  const duplicateInserts: Change[] = [];
   for (const change of changes) {
-    const key = `${change.table}/${change.id}`;
-    if (!change.before && merged.get(key)?.after) {
-      duplicateInserts.push(change);
-      continue;
-    }
+    const key = getRowKey(change);
     const { before, after } = merged.get(key) ?? change;
     merged.set(key, { ...change, before, after: change.after && { ...after, ...change.after } });
   }
-  return [...merged.values(), ...duplicateInserts].filter(({ before, after }) => before ?? after);
+  return [...merged.values()];
 }
 
 /** Search compares folded names, and folding is a rule of the domain, not of the database. */

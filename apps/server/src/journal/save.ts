@@ -2,7 +2,7 @@ import type { Outcome } from '@fsc/domain/sync/protocol';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { AuditedStep } from '../audit/chain';
 import { insertNotifications } from '../notifications/recipients';
-import { insertRows, rowWrites } from './row-writes';
+import { groupMergeableSteps, insertRows, rowWrites } from './row-writes';
 
 export interface Receipt {
   userId: string;
@@ -28,4 +28,11 @@ export function saveStatement(steps: AuditedStep[], receipts: Receipt[]): Sql {
   ].map((write, index) => sql`${raw(`write${index}`)} as (${write})`);
 
   return sql`with ${join(writes)} ${insertNotifications(steps) ?? sql`select where false`}`;
+}
+
+/** The statements that save `steps` and `receipts`, in order. There is usually one. */
+export function buildSaveStatements(steps: AuditedStep[], receipts: Receipt[]): Sql[] {
+  return groupMergeableSteps(steps).map((group, index) =>
+    saveStatement(group, index === 0 ? receipts : []),
+  );
 }
