@@ -2,6 +2,7 @@ import { SAMPLE_PASSWORD } from '@fsc/dev/sample/accounts';
 import { standInPlatform } from '@fsc/dev/stand-ins/platform';
 import { HOUR_MS, MINUTE_MS } from '@fsc/domain/time/calendar';
 import { expect } from 'vitest';
+import { newSwap } from '../support/field-work';
 import { forkServer } from '../support/killable-server';
 import { makePhoto, makeVideo, MEGABYTE } from '../support/media-files';
 import { addressOf, openRelay } from '../support/relay';
@@ -210,4 +211,20 @@ test('deleting an item ends its upload, whoever deletes it', async ({ server, op
   phone.platform.setNetwork({ connected: true, metered: false });
   await expectReceived(server, phone, []);
   expect(puts).toEqual([]);
+});
+
+test('a photo whose deletion is refused still uploads', async ({ server, openPhone }) => {
+  const [phone, supervisor] = await Promise.all([openPhone('technician'), server.as('supervisor')]);
+  const photo = await makePhoto();
+  const puts = watchPuts(phone, (count) => count === 1 && phone.goOffline());
+  await capture(phone, photo, { tag: 'replacement' });
+  await expect.poll(() => puts).toHaveLength(1);
+  const item = { id: uploadsOn(phone)[0].input.id, complaintId: jobId };
+  await phone.session.submit('deleteEvidence', item);
+  await supervisor.command('recordReplacement', newSwap(item, 'INV-31877', 'INV-90001'));
+
+  await phone.goOnline();
+
+  expect(phone.unsent()).toMatchObject([{ refusal: { code: 'evidence-cited' } }]);
+  await expectReceived(server, phone, [photo]);
 });

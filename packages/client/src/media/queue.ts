@@ -1,10 +1,11 @@
 import type { InputOf } from '@fsc/domain/commands/registry';
 import { mediaTypes, type Evidence } from '@fsc/domain/evidence/evidence';
+import { addsEvidence } from '@fsc/domain/evidence/new-evidence';
 import type { Refusal } from '@fsc/domain/refusals';
 import type { Instant } from '@fsc/domain/time/calendar';
 import { sortBy } from 'es-toolkit';
 import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
-import { recordIdOf } from '../outbox/entry';
+import { recordIdOf, type OutboxEntry } from '../outbox/entry';
 import { openShelf, type Shelf } from '../storage/shelf';
 import type { Workspace } from '../workspace';
 
@@ -46,6 +47,11 @@ export interface Queue {
 
 export const WAIT_FOR_WIFI = 'videosWaitForWifi';
 
+/** After a refused delete the item stays, so the server still needs its bytes. */
+function blocksUpload(entry: OutboxEntry): boolean {
+  return entry.state !== 'refused' || addsEvidence(entry);
+}
+
 export async function openQueue(workspace: Workspace): Promise<Queue> {
   const { platform, state, outbox, userId } = workspace;
   const [shelf, preferences] = await Promise.all([
@@ -57,7 +63,7 @@ export async function openQueue(workspace: Workspace): Promise<Queue> {
   const isMetered = atom(true);
 
   const uploads = atom((get) => {
-    const inOutbox = new Set(get(state.unsent).map(recordIdOf));
+    const inOutbox = new Set(get(state.unsent).filter(blocksUpload).map(recordIdOf));
     const mustWait = get(videosWaitForWifi) && get(isMetered);
 
     function stateOf({ input, kind, refusal }: Upload): UploadStatus['state'] {
