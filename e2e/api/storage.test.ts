@@ -3,8 +3,10 @@ import { sumBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { expect } from 'vitest';
 import { faultyPlatform, loseReply } from '../support/faulty-platform';
+import { makePhoto } from '../support/media-files';
 import { complaintId, newLog, userId } from '../support/sample';
 import { test } from './fixtures';
+import { capture, uploadsOn } from './media-phone';
 
 const MB = 1024 * 1024;
 const id = complaintId('open');
@@ -113,6 +115,39 @@ test('case 5: on full storage the list still opens offline, and the cache gives 
   await phone.goOnline();
   expect(phone.unsent()).toEqual([]);
   expect(logsOn(phone)).toHaveLength(20);
+});
+
+/** Makes every write to `platform.storage` fail until a key is removed. */
+function fillStorage({ disk, storage }) {
+  const { setMany } = storage;
+  const keyLimit = disk.size;
+  storage.setMany = (entries) =>
+    disk.size < keyLimit ? setMany(entries) : Promise.reject(new Error('Disk full'));
+}
+
+test('full storage does not evict the complaint that the new work is for', async ({
+  server,
+  openPhone,
+}) => {
+  const platform = faultyPlatform(server.url);
+  const phone = await openPhone('technician', platform);
+  fillStorage(platform);
+
+  await queueLogs(phone, 'a');
+  await phone.client.close();
+
+  const relaunched = await openPhone(undefined, platform);
+  expect(relaunched.complaint(id)).toMatchObject({ workLogs: [{ text: 'a' }] });
+});
+
+test('on full storage the cache gives way to a photo', async ({ server, openPhone }) => {
+  const platform = faultyPlatform(server.url);
+  const phone = await openPhone('technician', platform);
+  phone.goOffline();
+  fillStorage(platform);
+
+  expect(await capture(phone, await makePhoto())).toBeUndefined();
+  expect(uploadsOn(phone)).toHaveLength(1);
 });
 
 test('no single damaged value stops the app from opening and sending the rest', async ({

@@ -122,3 +122,36 @@ test('case 25: killed while it waits for a fix, a check-in keeps the time of the
   expect(Date.parse(visits[0].checkInAt)).toBeCloseTo(tappedAt, -4);
   expect((await relaunched.session.drafts.read()).size).toBe(0);
 });
+
+test('a check-in that is interrupted by a sign-out is sent after the next sign-in', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('technician');
+  const { session } = phone;
+  const fixAfterSignOut = phone.client.signOut().then(() => here);
+
+  expect(await checkInNow(session, newTap(), fixAfterSignOut)).toBeUndefined();
+
+  await phone.client.close();
+  const signedIn = await openPhone('technician', phone.platform);
+  expect(signedIn.complaint(complaintId)).toMatchObject({
+    status: 'InProgress',
+    visits: [{ checkInLat: here.lat }],
+  });
+});
+
+test('a check-in is held when its complaint is reassigned during the wait for a fix', async ({
+  server,
+  openPhone,
+}) => {
+  const [phone, supervisor] = await Promise.all([openPhone('technician'), server.as('supervisor')]);
+  const fixAfterReassignment = supervisor
+    .command('assignComplaint', { complaintId, assigneeId: userId('technician2') })
+    .then(phone.session.sync)
+    .then(() => here);
+
+  await checkInNow(phone.session, newTap(), fixAfterReassignment);
+  await phone.session.sync();
+
+  expect(phone.get(phone.session.heldWork)).toMatchObject([{ name: 'checkIn' }]);
+});

@@ -3,6 +3,7 @@ import { mediaTypes, type Evidence } from '@fsc/domain/evidence/evidence';
 import { brokenLimit } from '@fsc/domain/evidence/limits';
 import { HEAD_BYTES, realTypeOf } from '@fsc/domain/evidence/real-type';
 import { isRefusal, refuse, type Refusal } from '@fsc/domain/refusals';
+import { makingRoom } from '../cache/make-room';
 import type { Outbox } from '../outbox/outbox';
 import type { Workspace } from '../workspace';
 import type { Capture } from './files';
@@ -41,11 +42,13 @@ export async function addMedia(
   if (isRefusal(input)) return input;
   const upload = { input, kind: mediaTypes[input.mediaType].kind, at, failures: 0, stalledAt: 0 };
   const keep = (): Promise<void> => media.file.keepAs(queue.originalPath(input));
+  const enqueueUpload = (): Promise<void> =>
+    queue.shelf.change((_, position) => ({ put: [[input.id, { ...upload, position }]] }));
 
   const save = async (): Promise<Refusal | undefined> => {
     // Copies can be fetched again, so they give way to an original.
     await keep().catch(() => pictures.wipe().then(keep));
-    await queue.shelf.change((_, position) => ({ put: [[input.id, { ...upload, position }]] }));
+    await makingRoom(workspace, enqueueUpload, input.complaintId);
     return submit('addEvidence', input, at);
   };
 

@@ -13,7 +13,10 @@ export type Typed<Name extends CommandName> = { [Field in keyof InputOf<Name>]?:
 
 /** Each call resolves once its change is on disk, or else with the reason that it was not saved. */
 export interface Outbox {
-  /** `at` is for work that happened before it could be saved, such as a check-in awaiting a fix. */
+  /**
+   * `at` is for work that happened before it could be saved, such as a check-in awaiting a fix. It is
+   * queued even if its author has lost the complaint since, so that the server can hold it.
+   */
   submit: <Name extends CommandName>(
     name: Name,
     input: Typed<Name>,
@@ -30,9 +33,12 @@ type MakeEdit = Parameters<Workspace['outbox']['change']>[0];
 export function createOutbox(workspace: Workspace, sync: () => Promise<void>): Outbox {
   const { platform, store, state, now } = workspace;
 
-  async function save(makeEdit: MakeEdit): Promise<Refusal | undefined> {
+  async function save(
+    makeEdit: MakeEdit,
+    complaintId?: string | null,
+  ): Promise<Refusal | undefined> {
     try {
-      await makingRoom(workspace, () => workspace.outbox.change(makeEdit));
+      await makingRoom(workspace, () => workspace.outbox.change(makeEdit), complaintId);
     } catch {
       return refuse('not-saved');
     }
@@ -58,6 +64,7 @@ export function createOutbox(workspace: Workspace, sync: () => Promise<void>): O
     name: CommandName,
     input: object,
     at: Instant,
+    isDeferred: boolean,
   ): Promise<Refusal | undefined> {
     const key = platform.newId();
     const action = {
@@ -75,10 +82,12 @@ export function createOutbox(workspace: Workspace, sync: () => Promise<void>): O
       const position = Math.max(revision, (store.get(state.unsent).at(-1)?.position ?? 0) + 1);
       const { complaints } = store.get(state.view);
       const decision = decideLocally({ ...store.get(state.confirmed), complaints }, action);
+      const hasNoEffect = !isRefusal(decision) && decision.length === 0;
       refusal = isRefusal(decision) ? decision : undefined;
-      if (isRefusal(decision) || decision.length === 0) return {};
+      if (isDeferred && refusal?.code === 'not-permitted') refusal = undefined;
+      if (refusal || hasNoEffect) return {};
       return { put: [[action.id, { ...action, position, state: 'pending' }]] };
-    });
+    }, action.complaintId);
     return refusal ?? unsaved;
   }
 
@@ -94,8 +103,11 @@ export function createOutbox(workspace: Workspace, sync: () => Promise<void>): O
   }
 
   return {
-    submit: (name, typed, at = now()) =>
-      validateAndSave(name, typed, (input) => enqueue(name, input, at)),
+    submit(name, typed, at) {
+      const happenedAt = at ?? now();
+      const isDeferred = at !== undefined;
+      return validateAndSave(name, typed, (input) => enqueue(name, input, happenedAt, isDeferred));
+    },
     correct: (entry, typed) => validateAndSave(entry.name, typed, (input) => resend(entry, input)),
     retry: (entry) => resend(entry),
     // A pending entry may have reached the server already, so it cannot be taken back.
