@@ -1,8 +1,9 @@
 import { refuse } from '@fsc/domain/refusals';
+import { currentResolution } from '@fsc/domain/work-logs/work-log';
 import { expect } from 'vitest';
 import { faultyPlatform, loseReply } from '../support/faulty-platform';
 import { newPhoto, newSwap, resolving } from '../support/field-work';
-import { complaintId, newComplaint, newLog, newSignOff } from '../support/sample';
+import { complaintId, newComplaint, newLog, newSignOff, userId } from '../support/sample';
 import { test } from './fixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -205,4 +206,93 @@ test('a pending record treats an undefined form field as omitted, as the server 
   await phone.session.submit('addWorkLog', { ...note, pass: undefined, value: undefined });
 
   expect(phone.complaint(note.complaintId).workLogs).toMatchObject([{ pass: null, value: null }]);
+});
+
+test('a sync reply that is read after the app was suspended does not set the clock back', async ({
+  server,
+  openPhone,
+}) => {
+  let suspendedMs = 0;
+  const platform = { ...faultyPlatform(server.url), now: () => Date.now() + suspendedMs };
+  const phone = await openPhone('technician', platform);
+  platform.faults.set('/api/sync', async (send) => {
+    const reply = await send();
+    suspendedMs = DAY_MS;
+    phone.goOffline();
+    return reply;
+  });
+
+  await phone.session.sync();
+
+  expect(Date.parse(phone.session.now())).toBeCloseTo(platform.now(), -5);
+});
+
+test('a refused unit edit does not hide the confirmed serial', async ({ openPhone }) => {
+  const phone = await openPhone('supervisor');
+  const { unitId } = phone.complaint(id);
+  phone.goOffline();
+  await phone.session.submit('editUnit', { unitId, serialNo: 'INV-60218' });
+
+  await phone.goOnline();
+
+  expect(statesOn(phone)).toEqual(['editUnit refused']);
+  expect(phone.complaint(id).unit.serialNo).toBe('INV-31877');
+});
+
+test("a refused customer edit does not show on the complaint's new customer", async ({
+  server,
+  openPhone,
+}) => {
+  const [phone, supervisor] = await Promise.all([openPhone('technician'), server.as('supervisor')]);
+  const { customerId } = phone.complaint(id);
+  phone.goOffline();
+  await phone.session.submit('editCustomer', { customerId, complaintId: id, address: '9 Hill Rd' });
+  const move = { complaintId: id, serialNo: 'INV-20931', reason: 'Wrong unit' };
+  await supervisor.command('moveComplaint', move);
+  const reassignment = { complaintId: complaintId('open'), assigneeId: userId('technician2') };
+  await supervisor.command('assignComplaint', reassignment);
+
+  await phone.goOnline();
+
+  expect(phone.unsent()).toMatchObject([{ refusal: { code: 'customer-changed' } }]);
+  expect(phone.complaint(id).customer).toEqual((await supervisor.complaint(id)).customer);
+});
+
+test('a unit edit waits behind the refused complaint that creates its unit', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('supervisor');
+  const input = newComplaint({ serialNo: 'INV-60218' });
+  phone.goOffline();
+  await phone.session.submit('createComplaint', input);
+  await phone.session.submit('editUnit', { unitId: input.unit.id, warrantyEnd: '2099-03-31' });
+  await phone.goOnline();
+
+  await phone.session.correct(phone.unsent()[0], { ...input, serialNo: 'INV-90004' });
+  await phone.session.sync();
+
+  expect(phone.unsent()).toEqual([]);
+  expect(phone.complaint(input.id).unit.warrantyEnd).toBe('2099-03-31');
+});
+
+test('a resolution waits behind the blocked reopen that starts its round', async ({
+  server,
+  openPhone,
+}) => {
+  const [phone, admin] = await Promise.all([openPhone('supervisor'), server.as('admin')]);
+  const { submit } = phone.session;
+  const resolvedId = complaintId('resolved');
+  const reopen = { from: 'Resolved', to: 'InProgress', note: 'Tripped again', reopenCount: 0 };
+  phone.goOffline();
+  await submit('assignComplaint', { complaintId: resolvedId, assigneeId: userId('newcomer') });
+  await submit('changeStatus', { complaintId: resolvedId, ...reopen });
+  await submit('addWorkLog', { ...newLog(resolvedId, 'Reset it', 'resolution'), reopenCount: 1 });
+  await admin.command('editUser', { id: userId('newcomer'), active: false });
+  await phone.goOnline();
+
+  await phone.session.discard(phone.unsent()[0]);
+  await phone.session.sync();
+
+  expect(phone.unsent()).toEqual([]);
+  expect(currentResolution(phone.complaint(resolvedId))).toMatchObject({ text: 'Reset it' });
 });

@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 import { noop } from 'es-toolkit';
 import { atom, createStore, type Atom } from 'jotai/vanilla';
 import { changingCookie, endCookie } from './account/cookie';
-import { profileFrom, type Profile } from './account/profile';
+import { profileFrom, updateProfile, type Profile } from './account/profile';
 import { giveUpTokens, obtainTokens } from './account/sign-in';
 import { wipeAllDocuments } from './cache/documents';
 import type { Store } from './host';
@@ -48,11 +48,13 @@ export async function openClient(platform: Platform): Promise<Client> {
     return {
       profile: atom((get) => profileOf(userId, get(account.entries)) ?? first),
       // Full storage must not stop a sync, which is what frees it.
-      onContact: (contact) =>
+      onContact: (contact, sentAtMs) =>
         account
-          .change((entries) =>
-            profileOf(userId, entries) ? { put: [[CURRENT, profileFrom(platform, contact)]] } : {},
-          )
+          .change((entries) => {
+            const previous = profileOf(userId, entries);
+            if (!previous) return {};
+            return { put: [[CURRENT, updateProfile(platform, previous, contact, sentAtMs)]] };
+          })
           .catch(noop),
       onRefused({ detail }) {
         store.set(signOutReason, detail);

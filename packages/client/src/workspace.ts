@@ -40,12 +40,13 @@ export interface Workspace extends Host {
   /** Aborted when the session ends. Nothing that arrives afterwards may be stored. */
   signal: AbortSignal;
   now: () => Instant;
-  onContact: (contact: Contact) => Promise<void>;
+  onContact: SessionOwner['onContact'];
 }
 
 export interface SessionOwner {
   profile: Atom<Profile>;
-  onContact: (contact: Contact) => Promise<void>;
+  /** `sentAtMs` is the device's clock when the request was sent. */
+  onContact: (contact: Contact, sentAtMs: number) => Promise<void>;
   onRefused: (refusal: Refusal) => void;
 }
 

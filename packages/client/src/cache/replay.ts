@@ -1,6 +1,7 @@
 import type { Person } from '@fsc/domain/accounts/user';
 import { timelineEntryOf } from '@fsc/domain/audit/timeline';
 import { applyToComplaints, fileOpenedBy } from '@fsc/domain/changes/apply';
+import type { Step } from '@fsc/domain/changes/step';
 import { evaluate, type Decision } from '@fsc/domain/commands/command';
 import { commands } from '@fsc/domain/commands/registry';
 import type { ComplaintDocument } from '@fsc/domain/complaints/document';
@@ -41,6 +42,12 @@ export function decideLocally(scene: Scene, { name, input, complaintId, at }: Ac
   }
 }
 
+/** A refused record stays in view for correction. A refused edit must not hide confirmed values. */
+function isRefusedEdit({ state }: OutboxEntry, steps: Step[]): boolean {
+  const insertsRow = ({ changes }: Step): boolean => changes.some(({ before }) => before === null);
+  return state === 'refused' && !steps.some(insertsRow);
+}
+
 /** A command that no longer replays changes nothing here. Only the server can refuse it. */
 function playOn(view: View, confirmed: Scene, entries: OutboxEntry[]): View {
   const complaints = new Map(view.complaints);
@@ -50,8 +57,9 @@ function playOn(view: View, confirmed: Scene, entries: OutboxEntry[]): View {
   for (const entry of entries.filter(({ state }) => state !== 'dropped')) {
     const decision = decideLocally(scene, entry);
     const steps = isRefusal(decision) ? [] : decision;
+    const visibleSteps = isRefusedEdit(entry, steps) ? [] : steps;
 
-    for (const step of steps) {
+    for (const step of visibleSteps) {
       const created = fileOpenedBy(step);
       if (created) complaints.set(created.id, { ...created, audit: [], history: [], people: {} });
       applyToComplaints(complaints, step);

@@ -15,7 +15,7 @@ export interface Api {
 
 interface Account {
   userId: string;
-  onGrant: (grant: Grant) => Promise<void>;
+  onGrant: (grant: Grant, sentAtMs: number) => Promise<void>;
   /** The server refused the refresh. Nothing else signs a user out. */
   onRefused: (refusal: Refusal) => void;
 }
@@ -42,11 +42,12 @@ export async function openApi(platform: Platform, account: Account): Promise<Api
     try {
       const refreshToken = (await readTokens(platform.secrets, account.userId))?.refreshToken;
       const body = { refreshToken };
+      const sentAtMs = platform.now();
       const grant = await transport<Grant>({ method: 'POST', path: '/api/auth/refresh', body });
       // In a browser, another tab may have put someone else's cookie in place.
       if (grant.user.id !== account.userId) throw new RefusalError('sign-in-required');
 
-      await account.onGrant(grant);
+      await account.onGrant(grant, sentAtMs);
       const stored = await readTokens(platform.secrets, account.userId);
       if (stored) await writeTokens(platform.secrets, { ...stored, ...grant }).catch(noop);
       accessToken = grant.accessToken;

@@ -107,6 +107,7 @@ export async function exchange(workspace: Workspace): Promise<void> {
       refresh: batch.length > 0 ? findIdsToRefresh(workspace, batch) : undefined,
       versions: differs && batch.length === 0 ? heldVersions(workspace) : undefined,
     };
+    const sentAtMs = workspace.platform.now();
     const reply = await send(api, request);
     if (signal.aborted) return;
 
@@ -117,7 +118,7 @@ export async function exchange(workspace: Workspace): Promise<void> {
     }));
     if (reply.removed.length > 0) workspace.events.emit('accessInDoubt');
     await settle(workspace, batch, reply.outcomes);
-    await workspace.onContact(reply);
+    await workspace.onContact(reply, sentAtMs);
 
     differs = request.versions
       ? reply.more

@@ -14,6 +14,22 @@ function recordIdsOf(input: object): unknown[] {
   );
 }
 
+function citesRecordOf(later: Queued, stuck: Queued): boolean {
+  const mentioned = new Set<unknown>(Object.values(later.input).flat());
+  return recordIdsOf(stuck.input).some((id) => mentioned.has(id));
+}
+
+function getReopenCount({ input }: Queued): number | undefined {
+  const count = 'reopenCount' in input ? input.reopenCount : undefined;
+  return typeof count === 'number' ? count : undefined;
+}
+
+/** Sent ahead of its reopen, a record with a higher `reopenCount` would join the previous round. */
+function isFromLaterRound(later: Queued, stuck: Queued): boolean {
+  const [laterCount, stuckCount] = [getReopenCount(later), getReopenCount(stuck)];
+  return laterCount !== undefined && stuckCount !== undefined && laterCount > stuckCount;
+}
+
 /** A refused status change is dropped with its reason. Any other refusal awaits its author. */
 export function isDroppedWhenRefused({ name }: Pick<Queued, 'name'>): boolean {
   return name === 'changeStatus';
@@ -24,9 +40,9 @@ export function isDroppedWhenRefused({ name }: Pick<Queued, 'name'>): boolean {
  * outbox, and the server to the rest of a batch.
  */
 export function waitsBehind(later: Queued, stuck: Queued): boolean {
-  if (later.complaintId === null || later.complaintId !== stuck.complaintId) return false;
-  if (MILESTONES.has(later.name)) return true;
-
-  const mentioned: unknown[] = Object.values(later.input).flat();
-  return recordIdsOf(stuck.input).some((id) => mentioned.includes(id));
+  if (later.complaintId === null) return citesRecordOf(later, stuck);
+  if (later.complaintId !== stuck.complaintId) return false;
+  return (
+    MILESTONES.has(later.name) || citesRecordOf(later, stuck) || isFromLaterRound(later, stuck)
+  );
 }
