@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { sumBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
@@ -47,6 +48,20 @@ for (const [moment, dieThere] of Object.entries(killPoints)) {
     expect(logsOn(phone)).toEqual(['a', 'b', 'c']);
   });
 }
+
+test('a command is not replayed on a document that already includes it', async ({ openPhone }) => {
+  const phone = await openPhone('technician');
+  const visit = { id: randomUUID(), complaintId: id, plannedAt: '2099-01-01T10:00Z' };
+  phone.goOffline();
+  await phone.session.submit('editComplaint', { complaintId: id, nextAction: 'Call first' });
+  await phone.session.submit('planVisit', { ...visit, nextAction: 'Bring a ladder' });
+  phone.platform.storage.removeMany = () => Promise.reject(new Error('Killed'));
+
+  await phone.goOnline();
+
+  expect(phone.unsent()).toHaveLength(2);
+  expect(phone.complaint(id).nextAction).toBe('Bring a ladder');
+});
 
 test('case 4: work saved just after a launch on slow storage joins what is there', async ({
   server,

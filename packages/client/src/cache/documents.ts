@@ -5,8 +5,13 @@ import type { Host } from '../host';
 import type { Storage } from '../platform';
 import { openShelf, type Shelf } from '../storage/shelf';
 
+export interface StoredDocument extends SyncDocument<unknown> {
+  /** The keys of this device's commands that were applied by the sync that brought this version. */
+  appliedKeys?: string[];
+}
+
 /** What the server has confirmed, by document key. */
-export type Documents = Shelf<SyncDocument<unknown>>;
+export type Documents = Shelf<StoredDocument>;
 
 export function openDocuments(host: Host, userId: string): Promise<Documents> {
   return openShelf(host, `${userId}/documents`, { isCache: true });
@@ -31,6 +36,15 @@ export function bodiesOf<Body>(documents: Documents, kind: string): Atom<Body[]>
   return selectAtom(
     documents.entries,
     (entries) => [...entries.values()].filter(isOfKind).map(({ body }) => body),
+    haveSameItems,
+  );
+}
+
+/** The keys of commands that `documents` already include, although they may still be in the outbox. */
+export function selectAppliedKeys(documents: Documents): Atom<string[]> {
+  return selectAtom(
+    documents.entries,
+    (entries) => [...entries.values()].flatMap(({ appliedKeys = [] }) => appliedKeys),
     haveSameItems,
   );
 }

@@ -10,7 +10,7 @@ import type { Profile } from '../account/profile';
 import type { OutboxEntry } from '../outbox/entry';
 import type { Shelf } from '../storage/shelf';
 import { createCatalogueAtoms, type CatalogueAtoms } from './catalogues';
-import { bodiesOf, type Documents } from './documents';
+import { bodiesOf, selectAppliedKeys, type Documents } from './documents';
 import { replay, type Scene, type View } from './replay';
 
 /** Everything that screens read, derived from what is stored. */
@@ -51,7 +51,14 @@ export function createState(
     actor: get(user),
     timeZone: get(organisation).timeZone,
   }));
-  const toReplay = atom((get) => ({ confirmed: get(confirmed), outbox: get(unsent) }));
+  const appliedKeys = selectAppliedKeys(documents);
+  const toReplay = atom((get) => {
+    const applied = new Set(get(appliedKeys));
+    return {
+      confirmed: get(confirmed),
+      outbox: get(unsent).filter(({ key }) => !applied.has(key)),
+    };
+  });
   const replayed = selectAtom(toReplay, replay);
 
   return {

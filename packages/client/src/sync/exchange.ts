@@ -1,6 +1,7 @@
 import { isId } from '@fsc/domain/input/fields';
 import { RefusalError } from '@fsc/domain/refusals';
 import {
+  complaintKey,
   digestOf,
   syncLimits,
   type Outcome,
@@ -8,6 +9,8 @@ import {
   type SyncRequest,
   type Version,
 } from '@fsc/domain/sync/protocol';
+import { groupBy } from 'es-toolkit';
+import type { StoredDocument } from '../cache/documents';
 import { makingRoom } from '../cache/make-room';
 import { replay } from '../cache/replay';
 import type { Api } from '../http/api';
@@ -54,6 +57,19 @@ function findIdsToRefresh({ store, state }: Workspace, batch: OutboxEntry[]): st
   return [...confirmed.complaints.keys()]
     .filter((id) => !namedIds.has(id) && view.complaints.get(id) !== confirmed.complaints.get(id))
     .slice(0, syncLimits.documentsPerReply);
+}
+
+/** The documents of `reply`, each with the keys of the commands in `batch` that it includes. */
+function addAppliedKeys(
+  { documents, outcomes }: SyncReply,
+  batch: OutboxEntry[],
+): StoredDocument[] {
+  const applied = batch.filter((_entry, index) => outcomes[index]?.outcome === 'applied');
+  const byDocument = groupBy(applied, ({ complaintId }) => complaintKey(complaintId ?? ''));
+  return documents.map((document) => ({
+    ...document,
+    appliedKeys: byDocument[document.key]?.map(({ key }) => key),
+  }));
 }
 
 async function settle(
@@ -113,7 +129,7 @@ export async function exchange(workspace: Workspace): Promise<void> {
 
     // Documents first: if the app is killed in between, the commands are simply sent again.
     await documents.change(() => ({
-      put: reply.documents.map((document) => [document.key, document]),
+      put: addAppliedKeys(reply, batch).map((document) => [document.key, document]),
       remove: reply.removed,
     }));
     if (reply.removed.length > 0) workspace.events.emit('accessInDoubt');
