@@ -6,12 +6,13 @@ import { randomUUID } from 'expo-crypto';
 import { files } from './media/files';
 import { network } from './network';
 import { secrets } from './secrets';
+import { createBatchedStorage } from './storage';
 
 export const platform: Platform = {
   serverUrl: Constants.expoConfig?.extra?.serverUrl,
   fetch: (url, init) => fetch(url, init),
   openSocket: (url) => new WebSocket(url),
-  storage: createAsyncStorage('field-service'),
+  storage: createBatchedStorage(createAsyncStorage('field-service')),
   files,
   secrets,
   tabs: singleTab(),
