@@ -12,7 +12,7 @@ import { useRearCamera } from './media/use-rear-camera';
 const barcodeFormats: TargetBarcodeFormat[] = ['code-128', 'code-39', 'qr-code', 'data-matrix'];
 
 export function Scanner({ torch, onTorchFound, onRead, onStatus }: ScannerProps): ReactNode {
-  const { device, cameraProps } = useRearCamera(onStatus);
+  const { hasPermission, device, cameraProps } = useRearCamera(onStatus);
   const hasTorch = device?.hasTorch === true;
 
   const output = useBarcodeScannerOutput({
@@ -27,14 +27,13 @@ export function Scanner({ torch, onTorchFound, onRead, onStatus }: ScannerProps)
 
   useEffect(() => onTorchFound(hasTorch), [hasTorch, onTorchFound]);
 
-  if (!device) return null;
+  if (!hasPermission) return null;
   const torchMode = torch ? 'on' : 'off';
   return (
     <Camera
       {...cameraProps}
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
-      device={device}
       outputs={[output]}
       torchMode={hasTorch ? torchMode : undefined}
       style={StyleSheet.absoluteFill}

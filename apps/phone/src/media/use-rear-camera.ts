@@ -5,6 +5,7 @@ import {
   useCameraDevice,
   useCameraPermission,
   type CameraDevice,
+  type CameraProps,
   type PermissionState,
 } from 'react-native-vision-camera';
 
@@ -22,33 +23,45 @@ export function useAskOnce(
   }, [isNeeded, canRequestPermission, requestPermission]);
 }
 
-interface RearCamera {
-  /** Missing until there is a camera that the app may use. */
-  device: CameraDevice | undefined;
-  cameraProps: { isActive: boolean } & Record<'onStarted' | 'onStopped' | 'onError', () => void>;
+/**
+ * CameraX cancels a torch request that precedes the session's start or that a newer request
+ * replaces. vision-camera passes that rejection to `onError`, although the camera still works.
+ */
+function isCancelledRequest(error: Error): boolean {
+  return error.message.includes('OperationCanceledException');
 }
 
-/** Asks for the camera, reports its status, and lets it rest while the app is in the background. */
+interface RearCamera {
+  hasPermission: boolean;
+  /** Undefined while the device list loads, so it does not show whether a camera exists. */
+  device: CameraDevice | undefined;
+  cameraProps: Required<
+    Pick<CameraProps, 'device' | 'isActive' | 'onStarted' | 'onStopped' | 'onError'>
+  >;
+}
+
+/** Requests the permission, reports the camera's status, and stops it in the background. */
 export function useRearCamera(onStatus: ViewfinderProps['onStatus']): RearCamera {
-  const camera = useCameraPermission();
+  const permission = useCameraPermission();
+  const { hasPermission } = permission;
   const device = useCameraDevice('back');
-  const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
+  const isActive = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
 
-  useAskOnce(camera, true);
-
-  const hasCamera = device !== undefined;
-  useEffect(() => {
-    if (!camera.hasPermission) onStatus('denied');
-    else onStatus(hasCamera ? 'starting' : 'unavailable');
-  }, [camera.hasPermission, hasCamera, onStatus]);
+  useAskOnce(permission, true);
+  useEffect(() => onStatus(hasPermission ? 'starting' : 'denied'), [hasPermission, onStatus]);
 
   return {
-    device: camera.hasPermission ? device : undefined,
+    hasPermission,
+    device,
     cameraProps: {
-      isActive: isInFront,
+      // The session resolves this position itself, and calls `onError` if no camera is there.
+      device: 'back',
+      isActive,
       onStarted: () => onStatus('ready'),
       onStopped: () => onStatus('starting'),
-      onError: () => onStatus('unavailable'),
+      onError(error) {
+        if (!isCancelledRequest(error)) onStatus('unavailable');
+      },
     },
   };
 }

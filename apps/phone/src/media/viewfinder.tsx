@@ -14,7 +14,7 @@ import { record } from './record';
 import { useAskOnce, useRearCamera } from './use-rear-camera';
 
 export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode {
-  const { device, cameraProps } = useRearCamera(onStatus);
+  const { hasPermission, device, cameraProps } = useRearCamera(onStatus);
   const microphone = useMicrophonePermission();
 
   // iOS would otherwise make HEIC and MOV, which many desks cannot show.
@@ -30,7 +30,7 @@ export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode 
     enableAudio: microphone.hasPermission,
   });
 
-  useAskOnce(microphone, device !== undefined && mode === 'video');
+  useAskOnce(microphone, hasPermission && mode === 'video');
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -44,10 +44,9 @@ export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode 
     },
   }));
 
-  if (!device) return null;
+  if (!hasPermission) return null;
   return (
     <Camera
-      device={device}
       {...cameraProps}
       outputs={[mode === 'photo' ? photos : videos]}
       resizeMode="contain"
