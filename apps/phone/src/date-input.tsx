@@ -1,5 +1,5 @@
 import type { DateInputProps } from '@fsc/screens/device/date-input';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useState, type ReactNode } from 'react';
 import { Platform, Pressable, Text } from 'react-native';
@@ -16,18 +16,29 @@ function toLocalDate({ mode, value }: DateInputProps): Date {
 export function DateInput(props: DateInputProps): ReactNode {
   const { mode, value, text, label, onChange } = props;
   const { minHeight, ...textStyle } = props.style;
-  const [isOpen, setOpen] = useState(false);
-  const isWheel = Platform.OS === 'ios';
+  const [isWheelOpen, setWheelOpen] = useState(false);
 
-  function choose(date: Date): void {
-    setOpen(isWheel);
+  function selectDate(date: Date): void {
     onChange(lightFormat(date, patterns[mode]));
   }
 
-  function toggle(): void {
-    // A wheel reports only turns, so the value that it opens on is taken at once.
-    if (isWheel && !value) choose(new Date());
-    else setOpen(!isOpen);
+  /** `<DateTimePicker>` would reset the open dialog's selection to `value` on every render. */
+  function openDialog(): void {
+    DateTimePickerAndroid.open({
+      mode,
+      value: toLocalDate(props),
+      onValueChange: (_event, date) => selectDate(date),
+    });
+  }
+
+  function toggleWheel(): void {
+    if (value) {
+      setWheelOpen(!isWheelOpen);
+    } else {
+      // The wheel emits only changes, so its initial value is selected as it opens.
+      selectDate(new Date());
+      setWheelOpen(true);
+    }
   }
 
   return (
@@ -35,18 +46,17 @@ export function DateInput(props: DateInputProps): ReactNode {
       <Pressable
         role="button"
         aria-label={`${label}: ${text}`}
-        onPress={toggle}
+        onPress={Platform.OS === 'android' ? openDialog : toggleWheel}
         style={{ minHeight, justifyContent: 'center' }}
       >
         <Text style={textStyle}>{text}</Text>
       </Pressable>
-      {isOpen && (
+      {isWheelOpen && (
         <DateTimePicker
           mode={mode}
-          display={isWheel ? 'spinner' : 'default'}
+          display="spinner"
           value={toLocalDate(props)}
-          onValueChange={(_event, date) => choose(date)}
-          onDismiss={() => setOpen(false)}
+          onValueChange={(_event, date) => selectDate(date)}
         />
       )}
     </>
