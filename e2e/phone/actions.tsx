@@ -1,11 +1,28 @@
 import { SAMPLE_PASSWORD } from '@fsc/dev/sample/accounts';
+import { DeviceContext } from '@fsc/screens/device/context';
 import type { Device } from '@fsc/screens/device/device';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { useClearedAlerts } from '../../packages/screens/src/notifications/use-alerts';
 import { providersFor } from '../../packages/screens/src/shell/providers';
+import { standInAlerts } from './alerts';
 
-configure({ asyncUtilTimeout: 30_000 });
+// With an empty Jest cache, a screen's first render also transforms the modules that it loads.
+configure({ asyncUtilTimeout: 120_000 });
+
+/**
+ * A toast's auto-close timer is in a module-level store, so it outlives the unmounted app and keeps
+ * the Jest worker alive. This clears it with the hook that the app runs after sign-out.
+ */
+async function dismissToasts() {
+  const device = { alerts: standInAlerts() };
+  const wrapper = ({ children }) => <DeviceContext value={device}>{children}</DeviceContext>;
+  const { unmount } = await renderHook(useClearedAlerts, { wrapper });
+  await unmount();
+}
+
+afterEach(dismissToasts);
 
 const routes = getMockContext(`${__dirname}/../../packages/screens/src/routes`);
 
@@ -17,8 +34,12 @@ export async function launch(device: Device) {
 }
 
 export async function tap(name: string | RegExp, role = 'button') {
-  const [first] = await screen.findAllByRole(role, { name });
-  await fireEvent.press(first);
+  // A disabled or busy button ignores a press.
+  const query = { name, disabled: false, busy: false };
+  await screen.findAllByRole(role, query);
+  // `findAllByRole` yields before it resolves, and a sync can unmount its result in that interval.
+  const [element] = screen.getAllByRole(role, query);
+  await fireEvent.press(element);
 }
 
 export function openTab(name: string) {

@@ -19,6 +19,14 @@ beforeEach(async () => {
 });
 afterEach(() => server.stop());
 
+/** "All sent" also shows before a command is queued, so only the server can confirm a change. */
+async function waitForServerStatus(complaintId: string, expectedStatus: string) {
+  const admin = await server.as('admin');
+  await waitFor(async () => {
+    expect((await admin.complaint(complaintId)).status).toBe(expectedStatus);
+  });
+}
+
 test('a complaint goes from logged to Closed on a shared phone', async () => {
   await launch(standInDevice(server.url));
 
@@ -53,6 +61,7 @@ test('a complaint goes from logged to Closed on a shared phone', async () => {
   await drawSignature();
   await tap('Save signature');
   await tap('Resolve');
+  await waitForServerStatus(id, 'Resolved');
   await expectText('Resolved');
   await expectText(/^All sent/);
   await tap('Back');
@@ -61,6 +70,7 @@ test('a complaint goes from logged to Closed on a shared phone', async () => {
   await signIn('supervisor');
   await tap(new RegExp(ticketNo));
   await tap('Close');
+  await waitForServerStatus(id, 'Closed');
   await expectText('Closed');
   await expectText(/^All sent/);
 

@@ -48,7 +48,10 @@ function mockTemporary(name: string) {
 }
 
 function MockCamera({ onStarted }) {
-  useEffect(() => void setTimeout(() => onStarted()), [onStarted]);
+  useEffect(() => {
+    const timer = setTimeout(() => onStarted());
+    return () => clearTimeout(timer);
+  }, [onStarted]);
   return null;
 }
 
@@ -77,7 +80,6 @@ test('case 6: queued media outlasts an emptied cache and a renamed documents fol
 
   device.platform.setNetwork({ connected: false });
   await tap('Add photo or video');
-  await screen.findByRole('button', { name: 'Shutter', disabled: false });
   await tap('Shutter');
   await expectQueued(1);
   await tap('Add photo or video');

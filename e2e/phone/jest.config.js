@@ -46,4 +46,6 @@ export default {
   transform: {},
   maxWorkers: 2,
   testTimeout: 300_000,
+  // On a busy machine, a 1 GB worker with no open handle can exceed the default 500 ms to exit.
+  workerGracefulExitTimeout: 3000,
 };
