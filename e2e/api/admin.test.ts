@@ -188,3 +188,12 @@ test('editing or archiving a model rewrites no unit', async ({ server }) => {
 
   expect((await admin.get(A_JOB)).body.unit).toEqual(unit);
 });
+
+test.for([
+  ['createUser', { id: randomUUID(), externalId: 'asha', name: 'Asha', role: 'technician' }],
+  ['editUser', { id: userId('technician') }],
+])('%s refuses a region that does not exist', async ([name, input], { server }) => {
+  const admin = await server.as('admin');
+  const { body } = await admin.command(name, { ...input, regionId: randomUUID() });
+  expect(body.code).toBe('unknown-region');
+});

@@ -23,10 +23,11 @@ export const createUser = command<NewUser>({
     name: profileFields.name.required(),
     externalId: username.required(),
   }),
-  needs: (input) => ({ user: input.id }),
+  needs: (input) => ({ user: input.id, region: input.regionId }),
   allow: ({ actor }) => isAdmin(actor),
   decide(context, { role = null, regionId = null, ...profile }) {
     if (context.user) return [];
+    if (regionId && !context.region) return refuse('unknown-region', 'regionId');
     const user: User = { ...profile, role, regionId, active: true };
     if (lacksRegion(user)) return refuse('region-required', 'regionId');
     return [{ action: 'createUser', changes: [insert('users', user)] }];
@@ -35,10 +36,11 @@ export const createUser = command<NewUser>({
 
 export const editUser = command<Pick<Person, 'id'> & Partial<Person>>({
   input: Joi.object({ ...profileFields, active: Joi.boolean() }),
-  needs: (input) => ({ otherActiveAdmin: input.id, user: input.id }),
+  needs: (input) => ({ otherActiveAdmin: input.id, user: input.id, region: input.regionId }),
   allow: ({ actor }) => isAdmin(actor),
-  decide({ user, otherActiveAdmin }, edits) {
+  decide({ user, otherActiveAdmin, region }, edits) {
     if (!user) return refuse('unknown-record');
+    if (edits.regionId && !region) return refuse('unknown-region', 'regionId');
     const edited = { ...user, ...edits };
     if (lacksRegion(edited)) return refuse('region-required', 'regionId');
     if (isAdmin(user) && !isAdmin(edited) && !otherActiveAdmin) return refuse('last-admin');
