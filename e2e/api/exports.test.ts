@@ -131,3 +131,17 @@ test('a Closed complaint is exported with the serial and customer of its day', a
     { status: 'Closed', serialNo: 'INV-20931', customerName: 'Sunita Joshi' },
   ]);
 });
+
+test('a Closed complaint is exported with the model that its unit had at Close', async ({
+  server,
+}) => {
+  const supervisor = await server.as('supervisor');
+  const { unitId } = await supervisor.complaint(complaintId('open'));
+  const { unit: otherUnit } = await supervisor.complaint(complaintId('lowPriority'));
+  await supervisor.command('editUnit', { unitId, modelId: otherUnit.modelId });
+
+  expect(await exported(supervisor, 'complaints', `unitId=${unitId}`)).toMatchObject([
+    { status: 'Open', model: 'Tejas 540 W panel' },
+    { status: 'Closed', model: 'Helio 5 kW inverter' },
+  ]);
+});

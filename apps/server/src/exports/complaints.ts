@@ -8,15 +8,15 @@ function nameOfUser(column: Sql): Sql {
   return sql`(select name from users where id = ${column})`;
 }
 
-/** `siteOf` for one field: a Closed complaint keeps the customer and unit of its day. */
-function ofItsDay(path: string, current: Sql): Sql {
+/** `siteOf` for one field: a Closed complaint reads `path` from its snapshot. */
+function selectSiteField(path: string, current: Sql): Sql {
   return sql`coalesce(c.snapshot #>> ${path.split('.')}, ${current})`;
 }
 
 const siteColumns = {
-  customerName: ofItsDay('customer.name', sql`cu.name`),
-  phone: ofItsDay('customer.phone', sql`cu.phone`),
-  address: ofItsDay('customer.address', sql`cu.address`),
+  customerName: selectSiteField('customer.name', sql`cu.name`),
+  phone: selectSiteField('customer.phone', sql`cu.phone`),
+  address: selectSiteField('customer.address', sql`cu.address`),
   region: sql`(select name from regions where id = c.region_id)`,
   model: sql`m.name`,
 };
@@ -32,7 +32,7 @@ function nextComplaints({ reader, matching, after }: Selection, also?: Sql): Sql
     (select * from (${candidates}) c ${newestFirst} ${onePage}) c
     join customers cu on cu.id = c.customer_id
     join units u on u.id = c.unit_id
-    join models m on m.id = u.model_id`;
+    join models m on m.id = ${selectSiteField('unit.modelId', sql`u.model_id::text`)}::uuid`;
 }
 
 function exporterOf(columns: Record<string, Sql>, rows: (selection: Selection) => Sql): Exporter {
@@ -51,7 +51,7 @@ export const complaintExporter = exporterOf(
     category: sql`c.category`,
     description: sql`c.description`,
     ...siteColumns,
-    serialNo: ofItsDay('unit.serialNo', sql`u.serial_no`),
+    serialNo: selectSiteField('unit.serialNo', sql`u.serial_no`),
     assignee: nameOfUser(sql`c.assignee_id`),
     nextAction: sql`c.next_action`,
     createdAt: sql`c.created_at`,
