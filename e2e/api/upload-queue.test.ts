@@ -2,6 +2,7 @@ import { SAMPLE_PASSWORD } from '@fsc/dev/sample/accounts';
 import { standInPlatform } from '@fsc/dev/stand-ins/platform';
 import { HOUR_MS, MINUTE_MS } from '@fsc/domain/time/calendar';
 import { expect } from 'vitest';
+import { faultyPlatform } from '../support/faulty-platform';
 import { newSwap } from '../support/field-work';
 import { forkServer } from '../support/killable-server';
 import { makePhoto, makeVideo, MEGABYTE } from '../support/media-files';
@@ -227,4 +228,23 @@ test('a photo whose deletion is refused still uploads', async ({ server, openPho
 
   expect(phone.unsent()).toMatchObject([{ refusal: { code: 'evidence-cited' } }]);
   await expectReceived(server, phone, [photo]);
+});
+
+test('a photo whose queue entry was corrupted in storage still uploads', async ({
+  server,
+  openPhone,
+}) => {
+  const platform = faultyPlatform(server.url);
+  const phone = await openPhone('technician', platform);
+  const photo = await makePhoto();
+  phone.goOffline();
+  await capture(phone, photo);
+  await phone.client.close();
+  const uploadKey = [...platform.disk.keys()].find((key) => key.includes('/uploads/'));
+  platform.disk.set(uploadKey, '{"format":');
+
+  const relaunched = await openPhone(undefined, platform);
+  await relaunched.goOnline();
+
+  await expectReceived(server, relaunched, [photo]);
 });

@@ -10,6 +10,7 @@ import { removeAllBut, type Address } from './files';
 import { followCache } from './follow-cache';
 import { createPictures, type Pictures } from './pictures';
 import { openQueue, WAIT_FOR_WIFI, type Queue, type Upload } from './queue';
+import { restoreDamagedUploads } from './restore';
 import { createUploader, type Uploader } from './uploader';
 
 type Saving = Promise<Refusal | undefined>;
@@ -80,6 +81,7 @@ export async function openMedia(
     return Promise.all([item && pictures.keep(item), sync()]);
   });
 
+  await restoreDamagedUploads(workspace, queue).catch(noop);
   // A file whose entry could not be read is not a stray.
   if (store.get(queue.shelf.damaged).length === 0) {
     removeStrayOriginals(workspace, queue).catch(noop);
