@@ -31,10 +31,17 @@ function underLock<Value>(lockName: (key: string) => string, find: Finder<Value>
   };
 }
 
+/** Matches `id`, or the record that `id` is an alias of. */
+function matchIdOrAlias(id: string): Sql {
+  return sql`= any(array[${id}::uuid, (select target_id from site_aliases where id = ${id})])`;
+}
+
 /** Customers, units and serials are locked as they are read, since the command may change them. */
 const finders: { [Name in keyof LookUps]: Finder<LookUps[Name]> } = {
-  customer: finding((id) => sql`${selectFrom('customers')} where r.id = ${id} for no key update`),
-  site: finding((id) => sql`${selectSites} where u.id = ${id} for no key update`),
+  customer: finding(
+    (id) => sql`${selectFrom('customers')} where r.id ${matchIdOrAlias(id)} for no key update`,
+  ),
+  site: finding((id) => sql`${selectSites} where u.id ${matchIdOrAlias(id)} for no key update`),
   siteBySerial: underLock(
     (serial) => `serial ${serial}`,
     finding((serial) => sql`${selectSites} where u.serial_no = ${serial} for no key update`),

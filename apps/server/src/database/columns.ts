@@ -44,6 +44,7 @@ export const columns: { [Name in Table]: Record<keyof Rows[Name], Kind> } = {
     installDate: plain,
     warrantyEnd: plain,
   },
+  siteAliases: { id: plain, targetId: plain },
   complaints: {
     id: plain,
     ticketNo: plain,

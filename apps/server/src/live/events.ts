@@ -1,6 +1,6 @@
 import { readershipFields, type Readership } from '@fsc/domain/access/scope';
 import type { Step } from '@fsc/domain/changes/step';
-import { isChildTable } from '@fsc/domain/changes/tables';
+import { isChildTable, type Table } from '@fsc/domain/changes/tables';
 import type { LiveMessage, Version } from '@fsc/domain/sync/protocol';
 import { pick } from 'es-toolkit';
 
@@ -32,6 +32,8 @@ export type LiveEvent =
 /** Past this, as after an import or a big SLA run, it is cheaper to have every device sync. */
 const MOST_EVENTS = 200;
 
+const UNSYNCED_TABLES = new Set<Table>(['claims', 'siteAliases']);
+
 export function buildLiveEvents(
   steps: Step[],
   openedVersions: Map<string, Version>,
@@ -62,7 +64,7 @@ export function buildLiveEvents(
         else others.set('everything', { kind: 'everything' });
       } else if (table === 'customers' || table === 'units') {
         if (before) others.set(id, { kind: 'site', id });
-      } else if (!isChildTable(table) && table !== 'claims') {
+      } else if (!isChildTable(table) && !UNSYNCED_TABLES.has(table)) {
         others.set('everything', { kind: 'everything' });
       }
     }

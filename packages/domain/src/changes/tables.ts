@@ -8,7 +8,7 @@ import type { HeldWork } from '../held-work/held-work';
 import type { PartRequest } from '../parts/part-request';
 import type { Replacement } from '../replacements/replacement';
 import type { SignOff } from '../sign-off/sign-off';
-import type { ProductUnit } from '../units/unit';
+import type { ProductUnit, SiteAlias } from '../units/unit';
 import type { Visit } from '../visits/visit';
 import type { WorkLog } from '../work-logs/work-log';
 
@@ -45,6 +45,7 @@ export interface Rows extends ChildRows, Omit<Catalogues, 'people'> {
   users: User;
   customers: Customer;
   units: ProductUnit;
+  siteAliases: SiteAlias;
   complaints: Complaint;
   claims: Claim;
   heldWork: HeldWork;

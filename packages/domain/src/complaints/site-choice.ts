@@ -54,6 +54,22 @@ function isSameOwner(owner: NewCustomer, typed: NewCustomer): boolean {
   return owner.regionId === typed.regionId && isSamePhone(owner.phone, typed.phone);
 }
 
+function joinSite(
+  context: Context,
+  site: Site,
+  choice: Required<SiteChoice>,
+): ChosenSite | Refusal {
+  if (!isSameOwner(site.customer, choice.customer) || !mayServe(context.actor, site.customer)) {
+    return refuse('serial-in-use', 'serialNo');
+  }
+
+  const changes = [insert('siteAliases', { id: choice.unit.id, targetId: site.unit.id })];
+  if (!context.customer) {
+    changes.push(insert('siteAliases', { id: choice.customer.id, targetId: site.customer.id }));
+  }
+  return { site, changes };
+}
+
 export function chooseSite(context: Context, choice: SiteChoice): ChosenSite | Refusal {
   const { actor, site: picked, siteBySerial: known } = context;
   const { serialNo, customer, unit } = choice;
@@ -64,8 +80,7 @@ export function chooseSite(context: Context, choice: SiteChoice): ChosenSite | R
 
   if (!customer || !unit) return takeIfServed(known, refuse('unknown-serial', 'serialNo'));
   if (picked) return takeIfServed(picked, refuse('not-permitted'));
-  if (!known) return createSite(context, { serialNo, customer, unit });
 
-  const inUse = refuse('serial-in-use', 'serialNo');
-  return isSameOwner(known.customer, customer) ? takeIfServed(known, inUse) : inUse;
+  const entered = { serialNo, customer, unit };
+  return known ? joinSite(context, known, entered) : createSite(context, entered);
 }

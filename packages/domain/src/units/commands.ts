@@ -24,9 +24,12 @@ export const editUnit = command<{ unitId: string } & UnitEdits>({
     model: input.modelId,
   }),
   allow: ({ actor, site }) => site !== undefined && mayManage(actor, site.customer),
-  decide({ site, siteBySerial, requestBySerial, model }, { unitId, serialNo, ...edits }) {
+  decide(
+    { site, siteBySerial, requestBySerial, model },
+    { unitId: _idOrAlias, serialNo, ...edits },
+  ) {
     if (!site) return refuse('not-permitted');
-    const onAnotherUnit = siteBySerial && siteBySerial.unit.id !== unitId;
+    const onAnotherUnit = siteBySerial && siteBySerial.unit.id !== site.unit.id;
     if (onAnotherUnit || requestBySerial) return refuse('serial-in-use', 'serialNo');
     if (edits.modelId && !model) return refuse('unknown-model', 'modelId');
 

@@ -23,6 +23,12 @@ export interface Site {
   unit: ProductUnit;
 }
 
+/** Maps the id of a re-entered customer or unit to the existing record, for commands that use it later. */
+export interface SiteAlias {
+  id: string;
+  targetId: string;
+}
+
 /** The edits that give a unit another serial and keep the old one findable. */
 export function withSerial(
   unit: ProductUnit,
