@@ -41,7 +41,8 @@ export function holdSocket(
     }
 
     signal.addEventListener('abort', end);
-    socket.addEventListener('open', () => ask(hello));
+    // React Native on Android ignores `close()` while connecting, so `open` can follow `end()`.
+    socket.addEventListener('open', () => (hasEnded ? socket.close() : ask(hello)));
     // A close always follows an error.
     socket.addEventListener('error', noop);
     socket.addEventListener('close', ({ code }) => {
