@@ -69,3 +69,8 @@ export async function drawSignature(page: Page) {
   }
   await page.mouse.up();
 }
+
+/** Stops the page's timers, so that no timeout expires. Call `page.clock.install` before it loads. */
+export function pauseClock(page: Page) {
+  return page.clock.pauseAt(Date.now() + 60_000);
+}

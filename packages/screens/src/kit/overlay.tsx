@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
+import { DoubleTapGuard } from './double-tap-guard';
 
 interface Props {
   label: string;
@@ -18,6 +19,7 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
       onRequestClose={onClose}
     >
       {children}
+      <DoubleTapGuard />
     </Modal>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { FirstPasswordScreen } from '../account/password-screens';
 import { NoRoleScreen } from '../account/no-role-screen';
 import { SignInScreen } from '../account/sign-in-screen';
+import { DoubleTapGuard } from '../kit/double-tap-guard';
 import { useColours } from '../kit/theme';
 import { Toasts } from '../kit/toasts';
 import { useAlerts } from '../notifications/use-alerts';
@@ -52,6 +53,7 @@ export function RootLayout(): ReactNode {
         <SignInScreen />
       )}
       <Toasts />
+      <DoubleTapGuard />
     </>
   );
 }
