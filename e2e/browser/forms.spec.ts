@@ -1,7 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { complaintId, newLog } from '../support/sample';
-import { button, choose, drawSignature, field, openTab, status, tap, text } from './actions';
+import {
+  button,
+  choose,
+  drawSignature,
+  expectAllSent,
+  field,
+  openTab,
+  pauseClock,
+  status,
+  tap,
+  text,
+  waitForScreen,
+} from './actions';
 import { test } from './fixtures';
 
 const job = complaintId('inProgress');
@@ -92,4 +104,41 @@ test('a picker keeps up with quick typing', async ({ open, server }) => {
   await field(phone, 'Search').pressSequentially('fuse');
   await tap(phone, /^DC fuse/);
   await expect(button(phone, 'Part: DC fuse, 15 A')).toBeVisible();
+});
+
+/** Saves `serialNo` in the unit form and leaves it. The returned function releases the request. */
+async function leaveDuringSave(page: Page, serialNo: string) {
+  let releaseRequest: () => void;
+  const released = new Promise<void>((resolve) => (releaseRequest = resolve));
+  await page.route('**/api/commands/*', (route) => released.then(() => route.continue()));
+
+  await page.clock.install();
+  await page.goto(`/complaints/${job}`);
+  await tap(page, /INV-31877$/);
+  await tap(page, 'Edit');
+  await field(page, 'Serial number').fill(serialNo);
+  await pauseClock(page);
+  await tap(page, 'Save unit');
+  await tap(page, 'Back');
+  await waitForScreen(page, 'INV-31877');
+  await page.clock.resume();
+  return releaseRequest;
+}
+
+test('a save that finishes after Back leaves the current screen open', async ({ open }) => {
+  const phone = await open('supervisor');
+  const releaseRequest = await leaveDuringSave(phone, 'INV-90001');
+  releaseRequest();
+
+  await waitForScreen(phone, 'INV-90001');
+  await expectAllSent(phone);
+  await expect(phone).toHaveURL(/\/units\//);
+});
+
+test('a save that is refused after Back shows the reason', async ({ open }) => {
+  const phone = await open('supervisor');
+  const releaseRequest = await leaveDuringSave(phone, 'INV-60218');
+  releaseRequest();
+
+  await expect(text(phone, 'Your changes were not saved. Serial already in use')).toBeVisible();
 });

@@ -9,6 +9,7 @@ import { useSession } from '../session/context';
 import { NotReadYet } from '../session/not-read-yet';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { Screen } from '../shell/screen';
+import { useNavigateIfFocused } from '../shell/use-navigate-if-focused';
 import { AccountActions } from './account-actions';
 import { ConnectionNotice } from './connection-notice';
 import { RoleFields } from './role-fields';
@@ -22,6 +23,7 @@ const states = [
 function Editor({ account, reread }: { account: Account; reread: () => void }): ReactNode {
   const { id, name, role, regionId, active } = account;
   const { send } = useSession();
+  const navigateIfFocused = useNavigateIfFocused();
   const form = useDraftedForm({
     draft: `editUser/${id}`,
     defaults: { name, role: role ?? '', regionId, active },
@@ -30,7 +32,7 @@ function Editor({ account, reread }: { account: Account; reread: () => void }): 
     onSaved() {
       reread();
       toast.success('Saved');
-      router.dismissTo('/admin/users');
+      navigateIfFocused(() => router.dismissTo('/admin/users'));
     },
   });
 

@@ -18,6 +18,7 @@ import { useSession } from '../session/context';
 import { NotReadYet } from '../session/not-read-yet';
 import { useServerRead } from '../session/use-server-read';
 import { Screen } from '../shell/screen';
+import { useNavigateIfFocused } from '../shell/use-navigate-if-focused';
 import { useTimes } from '../time/use-times';
 import { useDownload } from '../transfers/use-download';
 
@@ -58,6 +59,7 @@ function SwapSection({ claim }: { claim: ClaimCard }): ReactNode {
 function ClaimForm({ claim }: { claim: ClaimCard }): ReactNode {
   const { id, complaintId, status, reference, unitReturned, note } = claim;
   const { send } = useSession();
+  const navigateIfFocused = useNavigateIfFocused();
   const form = useDraftedForm({
     draft: `updateClaim/${id}`,
     defaults: { status, unitReturned, reference: reference ?? '', note: note ?? '' },
@@ -65,7 +67,7 @@ function ClaimForm({ claim }: { claim: ClaimCard }): ReactNode {
     send: (_values, edits) => send('updateClaim', { ...edits, id, complaintId }),
     onSaved() {
       toast.success('Claim saved');
-      router.dismissTo('/claims');
+      navigateIfFocused(() => router.dismissTo('/claims'));
     },
   });
 

@@ -14,6 +14,7 @@ import type { Values } from '../forms/use-form';
 import { useNewId } from '../forms/use-new-id';
 import { useSession } from '../session/context';
 import { useUser } from '../session/state';
+import { useNavigateIfFocused } from '../shell/use-navigate-if-focused';
 import { PriorityField, ProblemFields } from './problem-fields';
 import { SiteSection } from './site-section';
 
@@ -42,6 +43,7 @@ export function NewComplaintScreen(): ReactNode {
   const id = useNewId();
   const store = useStore();
   const { view } = useSession();
+  const navigateIfFocused = useNavigateIfFocused();
   const form = useCommandForm('createComplaint', {
     defaults: { serialNo: '', description: '', priority: 'P2', assigneeId: '' },
     toInput: ({ picked: _shownOnly, ...values }) => ({ ...values, id }),
@@ -49,7 +51,7 @@ export function NewComplaintScreen(): ReactNode {
       ...input,
       picked: pickedIn(input, [...store.get(view).complaints.values()]),
     }),
-    onSaved: () => router.replace(`/complaints/${id}`),
+    onSaved: () => navigateIfFocused(() => router.replace(`/complaints/${id}`)),
   });
 
   return (

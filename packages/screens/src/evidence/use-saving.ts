@@ -41,7 +41,7 @@ export function useSaving(): Saving {
     const added = items.length - reasons.length;
     const tally = added > 0 ? [`Added ${added} of ${items.length}`] : [];
     if (reasons.length > 0) fail([...tally, ...uniq(reasons)].join('. '));
-    else if (added > 0 && navigation.isFocused()) goBack();
+    else if (added > 0) goBack();
   }
 
   return { save, fail, problem, unsaved };

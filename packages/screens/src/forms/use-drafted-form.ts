@@ -1,6 +1,8 @@
 import { debounce, isEqual, noop, pickBy } from 'es-toolkit';
+import { useNavigation } from 'expo-router';
 import { useStore } from 'jotai';
 import { useEffect, useMemo, useState } from 'react';
+import { toast } from 'sonner-native';
 import type { Refusal } from '@fsc/domain/refusals';
 import { useSession } from '../session/context';
 import { useForm, type Form, type FormOptions, type Values } from './use-form';
@@ -22,6 +24,7 @@ function editsOf(values: Values, opening: Values): Values {
 export function useDraftedForm({ draft, defaults, send, onSaved, refusal }: Options): Form {
   const { drafts } = useSession();
   const store = useStore();
+  const navigation = useNavigation();
   const [opening] = useState(defaults);
   const [restored, setRestored] = useState(() => store.get(drafts.entries).get(draft) ?? {});
 
@@ -41,7 +44,13 @@ export function useDraftedForm({ draft, defaults, send, onSaved, refusal }: Opti
   const form = useForm({
     defaults: { ...opening, ...restored },
     refusal,
-    send: (values) => send(values, editsOf(values, opening)),
+    async send(values) {
+      const sendRefusal = await send(values, editsOf(values, opening));
+      if (sendRefusal && !navigation.isFocused()) {
+        toast.error(`Your changes were not saved. ${sendRefusal.detail}`);
+      }
+      return sendRefusal;
+    },
     async onSaved(values) {
       keep.cancel();
       await Promise.all([drafts.change(() => ({ remove: [draft] })), onSaved?.(values)]);

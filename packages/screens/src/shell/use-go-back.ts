@@ -7,6 +7,8 @@ export function useGoBack(): () => void {
   const navigation = useNavigation();
   const record = RECORD_OF_A_FORM.exec(usePathname())?.[0];
   return () => {
+    // A slow save can finish after the user has left its form.
+    if (!navigation.isFocused()) return;
     const screensBeneath = navigation.getState()?.index ?? 0;
     if (record && screensBeneath <= 1) router.replace(record);
     else if (router.canGoBack()) router.back();
