@@ -7,6 +7,7 @@ import {
   expectAllSent,
   field,
   openTab,
+  status,
   syncLine,
   tap,
   text,
@@ -72,4 +73,55 @@ test('a refused edit and complaint are corrected, and a refused signature is dis
     signOffs: [],
     history: expect.arrayContaining([expect.objectContaining({ category: 'damage' })]),
   });
+});
+
+test('a refused replacement opens for correction with the same photos attached', async ({
+  open,
+}) => {
+  const path = `/complaints/${complaintId('outOfWarranty')}/replacements/new`;
+  const phone = await open('technician', { path, permissions: ['camera'] });
+  const photos = phone.getByRole('checkbox');
+  await goOffline(phone);
+  await field(phone, 'Old serial').fill('BAT-77120');
+  await field(phone, 'New serial').fill('INV-60218');
+  await tap(phone, 'Take replacement photo');
+  await tap(phone, 'Shutter');
+  await photos.click();
+  await tap(phone, 'Take another photo');
+  await tap(phone, 'Shutter');
+  await tap(phone, 'Save replacement');
+  await expect(status(phone)).toBeVisible();
+
+  await goOnline(phone);
+  await tap(phone, /^Needs attention/);
+  await tap(phone, 'Correct');
+
+  await expect(photos.last()).toBeChecked();
+  await expect(photos.first()).not.toBeChecked();
+});
+
+test('work on a discarded complaint has no Correct button', async ({ open }) => {
+  const phone = await open('technician');
+  await goOffline(phone);
+  await tap(phone, 'New complaint');
+  await field(phone, 'Find a customer or unit').fill('sunita');
+  await tap(phone, /^Sunita Joshi/);
+  await choose(phone, 'Damage');
+  await field(phone, 'Description').fill('The casing is cracked too');
+  await tap(phone, 'Save complaint');
+  await openTab(phone, 'Work log');
+  await tap(phone, 'Add entry');
+  await field(phone, 'Details').fill('Taped the crack');
+  await tap(phone, 'Save entry');
+  await expect(button(phone, 'Add entry')).toBeVisible();
+  await spoilCommands(phone);
+  await goOnline(phone);
+  await tap(phone, 'Needs attention (2)');
+  await expect(button(phone, 'Correct')).toHaveCount(2);
+
+  await button(phone, 'Discard').first().click();
+  await tap(phone, 'Discard for good');
+
+  await expect(button(phone, 'Discard')).toHaveCount(1);
+  await expect(button(phone, 'Correct')).toHaveCount(0);
 });

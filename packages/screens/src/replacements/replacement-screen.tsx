@@ -1,6 +1,6 @@
 import type { ComplaintFile } from '@fsc/domain/complaints/document';
 import { isUnderWarranty } from '@fsc/domain/units/warranty';
-import { compact, without } from 'es-toolkit';
+import { compact, without, xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { captionOf, useComplaint } from '../complaint/context';
 import { Fields } from '../forms/fields';
@@ -37,6 +37,10 @@ export function ReplacementScreen(): ReactNode {
       newSerial,
       evidenceIds: attachedPhotoIds(withoutSwap(complaint, swapId), toggledIds),
     }),
+    toValues(input) {
+      const defaultPhotoIds = attachedPhotoIds(withoutSwap(complaint, input.id), []);
+      return { ...input, toggledIds: xor(defaultPhotoIds, input.evidenceIds) };
+    },
   });
   const refusedId: string | undefined = form.getValues('id');
   const before = withoutSwap(complaint, refusedId);

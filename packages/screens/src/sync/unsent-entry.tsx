@@ -5,6 +5,7 @@ import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
 import { Detail, Text } from '../kit/text';
 import { useSession } from '../session/context';
+import { useCachedComplaint } from '../session/state';
 import { correctionPathOf } from './corrections';
 import { titleOf, wordsOf } from './entry-words';
 import { Remedies } from './remedies';
@@ -14,6 +15,10 @@ import { UnsentCell } from './unsent-cell';
 export function UnsentEntry({ entry, why }: { entry: OutboxEntry; why?: string }): ReactNode {
   const { retry, discard } = useSession();
   const words = wordsOf(entry);
+  const complaint = useCachedComplaint(entry.complaintId ?? '');
+  // A complaint's forms cannot open once it has left the device, as after its creation is discarded.
+  const needsComplaint = entry.complaintId !== null && entry.name !== 'createComplaint';
+  const canOpenForm = !needsComplaint || complaint !== undefined;
 
   return (
     <UnsentCell title={titleOf(entry)} complaintId={entry.complaintId} at={entry.at}>
@@ -29,7 +34,7 @@ export function UnsentEntry({ entry, why }: { entry: OutboxEntry; why?: string }
       )}
       {needsAttention(entry) && (
         <Remedies
-          correctionPath={correctionPathOf(entry)}
+          correctionPath={canOpenForm ? correctionPathOf(entry) : undefined}
           retry={() => retry(entry)}
           discard={() => discard(entry)}
         />
