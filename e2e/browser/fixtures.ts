@@ -43,6 +43,7 @@ export const test = base.extend<{ server: TestServer; open: Open }>({
       if (username) await signIn(page, username);
       if (username && username !== 'norole') await expect(syncLine(page)).toBeVisible();
       await expect(page.getByText('Fetching your complaints')).toHaveCount(0);
+      await expect(page.getByText('Loading…')).toHaveCount(0);
       return page;
     });
 
