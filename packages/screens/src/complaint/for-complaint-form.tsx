@@ -1,7 +1,7 @@
 import { ticketLabel } from '@fsc/domain/complaints/complaint';
-import { memo, useDeferredValue, useState, type ComponentType, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { RefusedScreen } from '../shell/refused-screen';
-import { ComplaintContext, useComplaint, useMay, type Rule } from './context';
+import { useComplaint, useMay, type Rule } from './context';
 import { forComplaint } from './for-complaint';
 
 /**
@@ -9,20 +9,11 @@ import { forComplaint } from './for-complaint';
  * Once open it stays open, so that a change made elsewhere never takes away what is being typed.
  */
 export function forComplaintForm(Form: ComponentType, rule?: Rule): ComponentType {
-  const MemoizedForm = memo(Form);
-
   return forComplaint(function GuardedForm(): ReactNode {
-    // Saving changes the complaint and closes the form. Deferring skips that last render.
-    const complaint = useDeferredValue(useComplaint());
+    const complaint = useComplaint();
     const isAllowed = useMay(rule);
     const [wasAllowed] = useState(isAllowed);
-    if (isAllowed || wasAllowed) {
-      return (
-        <ComplaintContext value={complaint}>
-          <MemoizedForm />
-        </ComplaintContext>
-      );
-    }
+    if (isAllowed || wasAllowed) return <Form />;
 
     const why = complaint.status === 'Closed' ? 'complaint-closed' : 'not-permitted';
     return <RefusedScreen title={ticketLabel(complaint)} why={why} />;
