@@ -19,6 +19,8 @@ export function Banner({ text, tone = 'warning', icon = Info, children }: Props)
   return (
     <Inline
       role={tone === 'danger' ? 'alert' : 'status'}
+      // Android announces only live regions, whatever their role.
+      aria-live={tone === 'danger' ? 'assertive' : 'polite'}
       gap="m"
       style={{ backgroundColor, padding: space.m, borderRadius: radius.group }}
     >

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Column } from './layout';
 import { Detail, Text } from './text';
 
@@ -20,9 +21,11 @@ export function Labelled({
       <Text kind="label">{label}</Text>
       {children}
       {error ? (
-        <Text role="alert" kind="label" colour="danger">
-          {error}
-        </Text>
+        <View role="alert" aria-live="assertive">
+          <Text kind="label" colour="danger">
+            {error}
+          </Text>
+        </View>
       ) : null}
       {hint && !error ? <Detail>{hint}</Detail> : null}
     </Column>
