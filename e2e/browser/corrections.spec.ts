@@ -120,6 +120,7 @@ test('work on a discarded complaint has no Correct button', async ({ open }) => 
   await expect(button(phone, 'Correct')).toHaveCount(2);
 
   await button(phone, 'Discard').first().click();
+  await expect(phone.getByRole('dialog')).toContainText('cannot be sent without it');
   await tap(phone, 'Discard for good');
 
   await expect(button(phone, 'Discard')).toHaveCount(1);

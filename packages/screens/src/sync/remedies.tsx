@@ -8,12 +8,19 @@ import { Confirm } from '../kit/sheet';
 
 interface Props {
   correctionPath?: string;
+  /** A further consequence of discarding, added to the confirmation. */
+  discardWarning?: string;
   retry: () => Promise<Refusal | undefined>;
   discard: () => Promise<Refusal | undefined>;
 }
 
 /** What can be done about work that needs attention. */
-export function Remedies({ correctionPath, retry, discard }: Props): ReactNode {
+export function Remedies({
+  correctionPath,
+  discardWarning = '',
+  retry,
+  discard,
+}: Props): ReactNode {
   const [isDiscarding, setDiscarding] = useState(false);
   return (
     <Inline wrap>
@@ -25,7 +32,7 @@ export function Remedies({ correctionPath, retry, discard }: Props): ReactNode {
       {isDiscarding && (
         <Confirm
           title="Discard this work?"
-          text="It never reached the server, so it will be gone for good."
+          text={`It never reached the server, so it will be gone for good. ${discardWarning}`}
           action="Discard for good"
           onConfirm={() => report(discard())}
           onClose={() => setDiscarding(false)}

@@ -11,6 +11,9 @@ import { titleOf, wordsOf } from './entry-words';
 import { Remedies } from './remedies';
 import { UnsentCell } from './unsent-cell';
 
+const DISCARD_COMPLAINT_WARNING =
+  'Any work that you recorded on this complaint cannot be sent without it.';
+
 /** One command in the outbox: what it holds, why it is still here, and what can be done. */
 export function UnsentEntry({ entry, why }: { entry: OutboxEntry; why?: string }): ReactNode {
   const { retry, discard } = useSession();
@@ -35,6 +38,7 @@ export function UnsentEntry({ entry, why }: { entry: OutboxEntry; why?: string }
       {needsAttention(entry) && (
         <Remedies
           correctionPath={canOpenForm ? correctionPathOf(entry) : undefined}
+          discardWarning={entry.name === 'createComplaint' ? DISCARD_COMPLAINT_WARNING : undefined}
           retry={() => retry(entry)}
           discard={() => discard(entry)}
         />
