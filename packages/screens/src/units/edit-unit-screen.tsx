@@ -8,7 +8,9 @@ import { useCommandForm } from '../forms/use-command-form';
 import type { Values } from '../forms/use-form';
 import type { HistoryProps } from '../history/for-history';
 import { Banner } from '../kit/banner';
+import { Loading } from '../kit/states';
 import { useCatalogue } from '../session/state';
+import { Screen } from '../shell/screen';
 import { UnitFields } from './unit-fields';
 
 const WARRANTY_FIELDS = ['modelId', 'installDate', 'warrantyEnd'];
@@ -56,8 +58,13 @@ function UnitForm({ customer, units: [unit], cached }: HistoryProps): ReactNode 
   );
 }
 
-/** Opened before the first sync, the form starts again once it can tell a typed end from the formula's. */
+/** Waits for the first sync: the form needs the model to tell a typed `warrantyEnd` from a computed one. */
 export function EditUnitScreen(props: HistoryProps): ReactNode {
   const hasModels = useCatalogue('models').size > 0;
-  return <UnitForm key={String(hasModels)} {...props} />;
+  if (hasModels) return <UnitForm {...props} />;
+  return (
+    <Screen title="Edit unit">
+      <Loading />
+    </Screen>
+  );
 }
