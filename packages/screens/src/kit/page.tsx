@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout';
@@ -31,7 +31,7 @@ export function Page(props: PageProps): ReactNode {
   const safe = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   const heading = header ? <View style={column}>{header}</View> : null;
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (scrollKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [scrollKey]);
 
