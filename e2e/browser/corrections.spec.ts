@@ -24,6 +24,15 @@ function spoilCommands(page: Page) {
   });
 }
 
+async function logDamageComplaint(phone: Page) {
+  await tap(phone, 'New complaint');
+  await field(phone, 'Find a customer or unit').fill('sunita');
+  await tap(phone, /^Sunita Joshi/);
+  await choose(phone, 'Damage');
+  await field(phone, 'Description').fill('The casing is cracked too');
+  await tap(phone, 'Save complaint');
+}
+
 test('a refused edit and complaint are corrected, and a refused signature is discarded', async ({
   open,
   server,
@@ -40,12 +49,7 @@ test('a refused edit and complaint are corrected, and a refused signature is dis
   await tap(phone, 'Save');
   await expect(button(phone, 'Edit complaint')).toBeVisible();
   await tap(phone, 'Back');
-  await tap(phone, 'New complaint');
-  await field(phone, 'Find a customer or unit').fill('sunita');
-  await tap(phone, /^Sunita Joshi/);
-  await choose(phone, 'Damage');
-  await field(phone, 'Description').fill('The casing is cracked too');
-  await tap(phone, 'Save complaint');
+  await logDamageComplaint(phone);
   await expect(button(phone, 'Edit complaint')).toBeVisible();
 
   await spoilCommands(phone);
@@ -103,12 +107,7 @@ test('a refused replacement opens for correction with the same photos attached',
 test('work on a discarded complaint has no Correct button', async ({ open }) => {
   const phone = await open('technician');
   await goOffline(phone);
-  await tap(phone, 'New complaint');
-  await field(phone, 'Find a customer or unit').fill('sunita');
-  await tap(phone, /^Sunita Joshi/);
-  await choose(phone, 'Damage');
-  await field(phone, 'Description').fill('The casing is cracked too');
-  await tap(phone, 'Save complaint');
+  await logDamageComplaint(phone);
   await openTab(phone, 'Work log');
   await tap(phone, 'Add entry');
   await field(phone, 'Details').fill('Taped the crack');
