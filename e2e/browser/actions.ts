@@ -72,5 +72,6 @@ export async function drawSignature(page: Page) {
 
 /** Stops the page's timers, so that no timeout expires. Call `page.clock.install` before it loads. */
 export function pauseClock(page: Page) {
-  return page.clock.pauseAt(Date.now() + 60_000);
+  // `pauseAt` needs a future time. A jump past the 10 s request timeout would fail a sync in flight.
+  return page.clock.pauseAt(Date.now() + 4000);
 }
