@@ -1,4 +1,5 @@
 import { router, useNavigation, usePathname } from 'expo-router';
+import { useNavigateIfFocused } from './use-navigate-if-focused';
 
 const RECORD_OF_A_FORM = /^\/(complaints|customers|units)\/[^/]+(?=\/)/;
 
@@ -6,12 +7,14 @@ const RECORD_OF_A_FORM = /^\/(complaints|customers|units)\/[^/]+(?=\/)/;
 export function useGoBack(): () => void {
   const navigation = useNavigation();
   const record = RECORD_OF_A_FORM.exec(usePathname())?.[0];
-  return () => {
-    // A slow save can finish after the user has left its form.
-    if (!navigation.isFocused()) return;
+  const navigateIfFocused = useNavigateIfFocused();
+
+  function goBack(): void {
     const screensBeneath = navigation.getState()?.index ?? 0;
     if (record && screensBeneath <= 1) router.replace(record);
     else if (router.canGoBack()) router.back();
     else router.replace('/');
-  };
+  }
+
+  return () => navigateIfFocused(goBack);
 }
