@@ -16,10 +16,10 @@ const id = complaintId('inProgress');
 const test = base.extend<{ release: string }>({
   // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   release: async ({}, provide) => {
-    const folder = await mkdtemp(path.join(tmpdir(), 'field-service-web-'));
-    await cp(webApp, folder, { recursive: true });
-    await provide(folder);
-    await rm(folder, { recursive: true });
+    const directory = await mkdtemp(path.join(tmpdir(), 'field-service-web-'));
+    await cp(webApp, directory, { recursive: true });
+    await provide(directory);
+    await rm(directory, { recursive: true });
   },
   server: async ({ release }, provide) => {
     const server = await startServer({ webApp: release });
@@ -49,17 +49,25 @@ async function saveUnsent(page: Page) {
 }
 
 /** Replaces the build with one whose main bundle has other code, and so another name. */
-async function publishNextRelease(folder: string) {
-  const page = path.join(folder, 'index.html');
+async function publishNextRelease(directory: string) {
+  const page = path.join(directory, 'index.html');
   const html = await readFile(page, 'utf8');
   const [bundle] = /_expo\/[^"]+main-\w+\.js/.exec(html);
   const next = bundle.replace(/\w+\.js/, `${'2'.repeat(32)}.js`);
 
-  const code = await readFile(path.join(folder, bundle), 'utf8');
-  await writeFile(path.join(folder, next), `globalThis.release = 2;${code}`);
-  await rm(path.join(folder, bundle));
+  const code = await readFile(path.join(directory, bundle), 'utf8');
+  await writeFile(path.join(directory, next), `globalThis.release = 2;${code}`);
+  await rm(path.join(directory, bundle));
   await writeFile(page, html.replace(bundle, next));
-  await promisify(execFile)('npm', ['run', 'postbuild', '-w', '@fsc/web', '--', folder]);
+  await promisify(execFile)('npm', ['run', 'postbuild', '-w', '@fsc/web', '--', directory]);
+}
+
+/** Publishes a release, then reconnects `page` so that it checks for one. */
+async function announceNextRelease(page: Page, directory: string) {
+  await publishNextRelease(directory);
+  await goOffline(page);
+  await goOnline(page);
+  await expect(text(page, 'A new version is ready')).toBeVisible();
 }
 
 test('the built app reloads with no network, with its scanner and unsent work', async ({
@@ -108,10 +116,7 @@ test('a new release waits for the user, and loses nothing', async ({ open, relea
   await expectCached(page);
   await typeLog(page, 'Typed while the release arrived');
 
-  await publishNextRelease(release);
-  await goOffline(page);
-  await goOnline(page);
-  await expect(text(page, 'A new version is ready')).toBeVisible();
+  await announceNextRelease(page, release);
   expect(await page.evaluate(() => globalThis.release)).toBeUndefined();
 
   await goOffline(page);
@@ -124,4 +129,19 @@ test('a new release waits for the user, and loses nothing', async ({ open, relea
   await expect(button(page, 'Reload')).toBeHidden();
   await goOnline(page);
   await expectAllSent(page);
+});
+
+test('Reload activates a new release while API requests are in flight', async ({
+  open,
+  release,
+}) => {
+  const page = await open('technician', onComplaint);
+  await expectCached(page);
+  await announceNextRelease(page, release);
+
+  // The reload aborts the last requests.
+  await page.evaluate(() => setInterval(() => fetch('/api/complaints').catch(() => null), 5));
+  await Promise.all([page.waitForEvent('load'), tap(page, 'Reload')]);
+
+  expect(await page.evaluate(() => globalThis.release)).toBe(2);
 });

@@ -9,27 +9,33 @@ import { generateSW } from 'workbox-build';
 const COMPRESSIBLE = /\.(js|css|html|json|svg|wasm|webmanifest)$/;
 const RELEASES_SCRIPT = '<script src="/releases.js" defer></script>';
 
-const [folder = 'dist'] = process.argv.slice(2);
+const [outputDirectory = 'dist'] = process.argv.slice(2);
 
-/** Only a built page gets this script, so `npm run dev` has no service worker. */
-async function addReleasesScript(): Promise<void> {
+async function bundleScript(sourceFile: string): Promise<void> {
   await build({
-    entryPoints: [fileURLToPath(new URL('../src/releases.ts', import.meta.url))],
-    outdir: folder,
+    entryPoints: [fileURLToPath(new URL(`../src/${sourceFile}`, import.meta.url))],
+    outdir: outputDirectory,
     bundle: true,
     minify: true,
   });
-  const page = path.join(folder, 'index.html');
+}
+
+/** Only a built page gets this script, so `npm run dev` has no service worker. */
+async function addReleasesScript(): Promise<void> {
+  await bundleScript('releases.ts');
+  const page = path.join(outputDirectory, 'index.html');
   const html = (await readFile(page, 'utf8')).replace(RELEASES_SCRIPT, '');
   await writeFile(page, html.replace('</head>', `${RELEASES_SCRIPT}</head>`));
 }
 
 async function addServiceWorker(): Promise<void> {
+  await bundleScript('worker-routes.ts');
   const { warnings } = await generateSW({
-    swDest: path.join(folder, 'sw.js'),
-    globDirectory: folder,
+    swDest: path.join(outputDirectory, 'sw.js'),
+    globDirectory: outputDirectory,
     globPatterns: ['**/*'],
     globIgnores: ['**/*.{br,gz}', 'metadata.json'],
+    importScripts: ['/worker-routes.js'],
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     navigateFallback: '/index.html',
@@ -54,9 +60,9 @@ async function addServiceWorker(): Promise<void> {
 
 async function precompress(): Promise<void> {
   const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
-  for (const name of await readdir(folder, { recursive: true })) {
+  for (const name of await readdir(outputDirectory, { recursive: true })) {
     if (!COMPRESSIBLE.test(name)) continue;
-    const file = path.join(folder, name);
+    const file = path.join(outputDirectory, name);
     const content = await readFile(file);
     await writeFile(`${file}.br`, brotliCompressSync(content, { params }));
     await writeFile(`${file}.gz`, gzipSync(content, { level: 9 }));
