@@ -78,7 +78,7 @@ function createJournal({ clock, media }: Services, tx: Transaction, written: Wri
     saveInBulk(step, actorId) {
       const at = clock.now();
       written.inBulk = true;
-      tx.commitWith(tx.rows(saveStatement(audit([step], { actorId, at, receivedAt: at }), [])));
+      tx.commitWith(tx.rows(saveStatement(audit([step], { actorId, at, receivedAt: at }))));
     },
   };
 }

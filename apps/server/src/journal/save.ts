@@ -19,7 +19,7 @@ function insertAll(table: string, rows: object[]): Sql[] {
  * One statement that saves the steps' rows, audit events and notifications, and the receipts.
  * It returns the new notifications' ids.
  */
-export function saveStatement(steps: AuditedStep[], receipts: Receipt[]): Sql {
+export function saveStatement(steps: AuditedStep[], receipts: Receipt[] = []): Sql {
   const events = steps.map(({ event }) => event);
   const writes = [
     ...rowWrites(steps.flatMap(({ changes }) => changes)),
@@ -32,7 +32,6 @@ export function saveStatement(steps: AuditedStep[], receipts: Receipt[]): Sql {
 
 /** The statements that save `steps` and `receipts`, in order. There is usually one. */
 export function buildSaveStatements(steps: AuditedStep[], receipts: Receipt[]): Sql[] {
-  return groupMergeableSteps(steps).map((group, index) =>
-    saveStatement(group, index === 0 ? receipts : []),
-  );
+  const [firstGroup = [], ...otherGroups] = groupMergeableSteps(steps);
+  return [saveStatement(firstGroup, receipts), ...otherGroups.map((group) => saveStatement(group))];
 }
