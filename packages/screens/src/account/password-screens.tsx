@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { toast } from 'sonner-native';
 import { FormScreen } from '../forms/form-screen';
 import { SaveButton } from '../forms/save-button';
 import { FormContext } from '../forms/use-field';
 import { useForm, type Form } from '../forms/use-form';
+import { showToast } from '../kit/show-toast';
 import { useSession } from '../session/context';
 import { useGoBack } from '../shell/use-go-back';
 import { Door } from './door';
@@ -16,7 +16,7 @@ function usePasswordForm(onSaved?: () => void): Form {
     defaults: { currentPassword: '', newPassword: '' },
     send: ({ currentPassword, newPassword }) => changePassword({ currentPassword, newPassword }),
     onSaved() {
-      toast.success('Password changed');
+      showToast('success', 'Password changed');
       onSaved?.();
     },
   });

@@ -3,10 +3,10 @@ import type { Account } from '@fsc/domain/accounts/account';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
-import { toast } from 'sonner-native';
 import { report } from '../forms/report';
 import { Fact, Group, Row } from '../kit/group';
 import { Confirm } from '../kit/sheet';
+import { showToast } from '../kit/show-toast';
 import { useSession } from '../session/context';
 import { useUser } from '../session/state';
 import { useTimes } from '../time/use-times';
@@ -22,7 +22,8 @@ export function AccountActions({ account }: { account: Account }): ReactNode {
 
   async function signOut(): Promise<void> {
     const call = api.post('/api/auth/sign-out-everywhere', { userId });
-    if (await report(call.then(() => undefined, refusalOf))) toast.success(`${name} is signed out`);
+    if (await report(call.then(() => undefined, refusalOf)))
+      showToast('success', `${name} is signed out`);
   }
 
   return (

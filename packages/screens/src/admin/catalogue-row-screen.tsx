@@ -1,11 +1,11 @@
 import type { CatalogueName, Catalogues } from '@fsc/domain/catalogues/records';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { toast } from 'sonner-native';
 import { ChoiceField, Fields } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
 import { useDraftedForm } from '../forms/use-drafted-form';
 import { useNewId } from '../forms/use-new-id';
+import { showToast } from '../kit/show-toast';
 import { useSession } from '../session/context';
 import { useCatalogue } from '../session/state';
 import { NotFoundScreen } from '../shell/not-found-screen';
@@ -27,7 +27,7 @@ function Editor({ section, row }: CatalogueProps & { row?: Catalogues[CatalogueN
     defaults: row ?? { id },
     send: (values) => send(section.command, section.toInput?.(values) ?? values),
     onSaved() {
-      toast.success('Saved');
+      showToast('success', 'Saved');
       goBack();
     },
   });

@@ -1,10 +1,10 @@
 import type { Account } from '@fsc/domain/accounts/account';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { toast } from 'sonner-native';
 import { ChoiceField, Fields, TextField } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
 import { useDraftedForm } from '../forms/use-drafted-form';
+import { showToast } from '../kit/show-toast';
 import { useSession } from '../session/context';
 import { NotReadYet } from '../session/not-read-yet';
 import { NotFoundScreen } from '../shell/not-found-screen';
@@ -31,7 +31,7 @@ function Editor({ account, reread }: { account: Account; reread: () => void }): 
     send: (_values, edits) => send('editUser', { ...edits, id }),
     onSaved() {
       reread();
-      toast.success('Saved');
+      showToast('success', 'Saved');
       navigateIfFocused(() => router.dismissTo('/admin/users'));
     },
   });

@@ -7,7 +7,6 @@ import { isUnresolved } from '@fsc/domain/search/queues';
 import { counted } from '@fsc/domain/words';
 import { useStore } from 'jotai';
 import { useState, type ReactNode } from 'react';
-import { toast } from 'sonner-native';
 import { SaveButton } from '../forms/save-button';
 import { FormContext } from '../forms/use-field';
 import { useForm } from '../forms/use-form';
@@ -15,6 +14,7 @@ import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
 import { Column, Inline } from '../kit/layout';
 import { Sheet } from '../kit/sheet';
+import { showToast } from '../kit/show-toast';
 import { space } from '../kit/theme';
 import { useSession } from '../session/context';
 import { AssigneeField } from './assignee-field';
@@ -54,7 +54,7 @@ function AssignSheet({ chosen, onAssigned, onClose }: SheetProps): ReactNode {
     defaults: {},
     send: ({ assigneeId }) => assignAll(assigneeId),
     onSaved() {
-      toast.success(`Assigned ${jobs(chosen.length)}`);
+      showToast('success', `Assigned ${jobs(chosen.length)}`);
       onAssigned();
     },
   });

@@ -5,7 +5,6 @@ import type { ComplaintDocument } from '@fsc/domain/complaints/document';
 import { router, useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
-import { toast } from 'sonner-native';
 import { ChoiceField, Fields, TextField } from '../forms/fields';
 import { FormScreen } from '../forms/form-screen';
 import { report } from '../forms/report';
@@ -14,6 +13,7 @@ import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
 import { optionsFrom } from '../kit/choice';
 import { Cell, Fact, Group, Row } from '../kit/group';
+import { showToast } from '../kit/show-toast';
 import { useSession } from '../session/context';
 import { NotReadYet } from '../session/not-read-yet';
 import { useServerRead } from '../session/use-server-read';
@@ -66,7 +66,7 @@ function ClaimForm({ claim }: { claim: ClaimCard }): ReactNode {
     // Only what was changed here, so that a colleague's edit of another field stands.
     send: (_values, edits) => send('updateClaim', { ...edits, id, complaintId }),
     onSaved() {
-      toast.success('Claim saved');
+      showToast('success', 'Claim saved');
       navigateIfFocused(() => router.dismissTo('/claims'));
     },
   });

@@ -4,10 +4,10 @@ import { destinationOf } from '@fsc/domain/places/position';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { toast } from 'sonner-native';
 import { useDevice } from '../device/context';
 import { Button } from '../kit/button';
 import { Inline } from '../kit/layout';
+import { showToast } from '../kit/show-toast';
 
 interface Props {
   customer: Pick<Customer, 'phone' | 'address' | 'lat' | 'lng'>;
@@ -20,11 +20,15 @@ export function ContactButtons({ customer, look = 'tinted' }: Props): ReactNode 
   const shape = look === 'icons' ? { iconOnly: true } : { look, grow: true };
 
   function call(): void {
-    links.call(diallable(customer.phone)).catch(() => toast.error('This device cannot make calls'));
+    links
+      .call(diallable(customer.phone))
+      .catch(() => showToast('error', 'This device cannot make calls'));
   }
 
   function navigate(): void {
-    links.navigate(destinationOf(customer)).catch(() => toast.error('This device has no maps app'));
+    links
+      .navigate(destinationOf(customer))
+      .catch(() => showToast('error', 'This device has no maps app'));
   }
 
   return (

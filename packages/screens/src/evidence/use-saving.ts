@@ -2,7 +2,7 @@ import type { NewMedia } from '@fsc/client/media/add';
 import { uniq } from 'es-toolkit';
 import { useNavigation } from 'expo-router';
 import { useState } from 'react';
-import { toast } from 'sonner-native';
+import { showToast } from '../kit/show-toast';
 import { useSession } from '../session/context';
 import { useGoBack } from '../shell/use-go-back';
 
@@ -25,7 +25,7 @@ export function useSaving(): Saving {
   // Leaving the screen ends a recording, which is then saved with nobody looking.
   function fail(text: string): void {
     if (navigation.isFocused()) setProblem(text);
-    else toast.error(text);
+    else showToast('error', text);
   }
 
   async function save(items: NewMedia[]): Promise<void> {

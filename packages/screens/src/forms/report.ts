@@ -1,9 +1,9 @@
 import type { Refusal } from '@fsc/domain/refusals';
-import { toast } from 'sonner-native';
+import { showToast } from '../kit/show-toast';
 
 /** For a button with no form: shows a refusal as a toast, and tells whether the action was saved. */
 export async function report(action: Promise<Refusal | undefined>): Promise<boolean> {
   const refusal = await action;
-  if (refusal) toast.error(refusal.detail);
+  if (refusal) showToast('error', refusal.detail);
   return !refusal;
 }

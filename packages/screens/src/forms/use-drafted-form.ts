@@ -2,8 +2,8 @@ import { debounce, isEqual, noop, pickBy } from 'es-toolkit';
 import { useNavigation } from 'expo-router';
 import { useStore } from 'jotai';
 import { useEffect, useMemo, useState } from 'react';
-import { toast } from 'sonner-native';
 import type { Refusal } from '@fsc/domain/refusals';
+import { showToast } from '../kit/show-toast';
 import { useSession } from '../session/context';
 import { useForm, type Form, type FormOptions, type Values } from './use-form';
 
@@ -47,7 +47,7 @@ export function useDraftedForm({ draft, defaults, send, onSaved, refusal }: Opti
     async send(values) {
       const sendRefusal = await send(values, editsOf(values, opening));
       if (sendRefusal && !navigation.isFocused()) {
-        toast.error(`Your changes were not saved. ${sendRefusal.detail}`);
+        showToast('error', `Your changes were not saved. ${sendRefusal.detail}`);
       }
       return sendRefusal;
     },

@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from './announce';
 import { Icon, type Glyph } from './icon';
 import { Inline } from './layout';
 import { Text } from './text';
@@ -16,6 +17,7 @@ interface Props {
 
 export function Banner({ text, tone = 'warning', icon = Info, children }: Props): ReactNode {
   const backgroundColor = useColours()[`${tone}Tint`];
+  useAnnouncement(tone === 'danger' ? text : undefined);
   return (
     <Inline
       role={tone === 'danger' ? 'alert' : 'status'}

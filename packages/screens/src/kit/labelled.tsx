@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from './announce';
 import { Column } from './layout';
 import { Detail, Text } from './text';
 
@@ -16,6 +17,7 @@ export function Labelled({
   error,
   children,
 }: LabelProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <Text kind="label">{label}</Text>

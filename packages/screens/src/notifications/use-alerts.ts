@@ -7,6 +7,7 @@ import { useEffect } from 'react';
 import { toast } from 'sonner-native';
 import type { TappedAlert } from '../device/alerts';
 import { useDevice } from '../device/context';
+import { showToast } from '../kit/show-toast';
 import { useSession } from '../session/context';
 import { useAlertPermission } from './use-alert-permission';
 
@@ -18,9 +19,9 @@ function open(notifications: Notifications, { id, complaintId }: TappedAlert): v
   router.push(complaintId ? `/complaints/${complaintId}` : '/notifications');
 }
 
-function showToast(notifications: Notifications, { id, title, body, data }: Alert): void {
+function showAlertToast(notifications: Notifications, { id, title, body, data }: Alert): void {
   const onPress = (): void => open(notifications, { id, complaintId: data?.complaintId });
-  toast(title, { id, description: body, onPress });
+  showToast('info', title, { id, description: body, onPress });
 }
 
 /** Raises notifications and sets visit reminders while a user is signed in, and follows taps on them. */
@@ -41,7 +42,7 @@ export function useAlerts(): void {
 
     const stopFollowingTaps = alerts.onTap((tapped) => open(notifications, tapped));
     const stopRaising = notifications.raiseWith((alert) => {
-      showToast(notifications, alert);
+      showAlertToast(notifications, alert);
       requirePermission()
         .then(() => alerts.raise(alert))
         .catch(noop);

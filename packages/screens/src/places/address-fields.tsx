@@ -6,7 +6,6 @@ import {
 } from '@fsc/domain/places/geocoder';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { toast } from 'sonner-native';
 import { useDevice } from '../device/context';
 import { TextField } from '../forms/fields';
 import { NumberField } from '../forms/number-field';
@@ -15,6 +14,7 @@ import { Button } from '../kit/button';
 import { Choice } from '../kit/choice';
 import { Labelled } from '../kit/labelled';
 import { Inline } from '../kit/layout';
+import { showToast } from '../kit/show-toast';
 import { formatPosition } from './format';
 import { PinMap } from './pin-map';
 import { geocoder } from './service-area';
@@ -61,7 +61,7 @@ export function AddressFields({ prefix }: { prefix: string }): ReactNode {
   async function pinMyLocation(): Promise<void> {
     const here = await locate(FIX_PATIENCE_MS);
     if (here) setPin(toNearestMetre(here));
-    else toast.error('No GPS. Allow location for this app, and try again in the open');
+    else showToast('error', 'No GPS. Allow location for this app, and try again in the open');
   }
 
   function hint(): string {

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { toast } from 'sonner-native';
+import { showToast } from '../kit/show-toast';
 import { useSession } from '../session/context';
 import { titleOf } from './entry-words';
 
@@ -9,15 +9,17 @@ export function useSyncToasts(): void {
   useEffect(() => {
     const stops = [
       events.on('turnedDown', (entry) => {
-        toast.error(entry.refusal?.detail ?? 'Needs attention', { description: titleOf(entry) });
+        showToast('error', entry.refusal?.detail ?? 'Needs attention', {
+          description: titleOf(entry),
+        });
       }),
       events.on('held', () => {
-        toast.warning('Work held for a supervisor', {
+        showToast('warning', 'Work held for a supervisor', {
           description: 'The complaint was reassigned or closed. See Sync.',
         });
       }),
       events.on('caughtUp', (count) => {
-        toast.success(count === 1 ? '1 item synced' : `${count} items synced`);
+        showToast('success', count === 1 ? '1 item synced' : `${count} items synced`);
       }),
     ];
     return () => {

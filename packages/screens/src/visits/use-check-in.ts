@@ -1,10 +1,10 @@
 import { checkInNow, finishInterruptedCheckIns } from '@fsc/client/visits/check-in';
 import { NO_GPS, visitArrivedFor } from '@fsc/domain/visits/visit';
 import { useEffect } from 'react';
-import { toast } from 'sonner-native';
 import { useComplaint } from '../complaint/context';
 import { useDevice } from '../device/context';
 import { report } from '../forms/report';
+import { showToast } from '../kit/show-toast';
 import { useLocate } from '../places/use-locate';
 import { useSession } from '../session/context';
 import { useOrganisation, useUser } from '../session/state';
@@ -28,7 +28,7 @@ export function useCheckIn(): (options?: Options) => Promise<void> {
     const tap = { complaintId, visitId: visitId ?? due?.id ?? newId(), starts };
     const fix = locate();
     const isSaved = await report(checkInNow(session, tap, fix));
-    if (isSaved && !(await fix)) toast.warning(`Checked in with ${NO_GPS}`);
+    if (isSaved && !(await fix)) showToast('warning', `Checked in with ${NO_GPS}`);
   };
 }
 
@@ -37,7 +37,8 @@ export function useInterruptedCheckIns(): void {
   const session = useSession();
   useEffect(() => {
     void finishInterruptedCheckIns(session).then((refusals) => {
-      for (const { detail } of refusals) toast.error(`Your last check-in was not saved. ${detail}`);
+      for (const { detail } of refusals)
+        showToast('error', `Your last check-in was not saved. ${detail}`);
     });
   }, [session]);
 }
