@@ -1,6 +1,10 @@
-import { VIDEO_BITS_PER_SECOND, type ViewfinderProps } from '@fsc/screens/device/media';
+import {
+  VIDEO_BITS_PER_SECOND,
+  type CameraStatus,
+  type ViewfinderProps,
+} from '@fsc/screens/device/media';
 import { File } from 'expo-file-system';
-import { useImperativeHandle, type ReactNode } from 'react';
+import { useImperativeHandle, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
@@ -14,7 +18,9 @@ import { record } from './record';
 import { useAskOnce, useRearCamera } from './use-rear-camera';
 
 export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode {
-  const { hasPermission, device, cameraProps } = useRearCamera(onStatus);
+  const [sessionStatus, setSessionStatus] = useState<CameraStatus>('starting');
+  const [connectedMode, setConnectedMode] = useState<typeof mode | null>(mode);
+  const { hasPermission, device, cameraProps } = useRearCamera(setSessionStatus);
   const microphone = useMicrophonePermission();
 
   // iOS would otherwise make HEIC and MOV, which many desks cannot show.
@@ -29,6 +35,14 @@ export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode 
     targetBitRate: VIDEO_BITS_PER_SECOND,
     enableAudio: microphone.hasPermission,
   });
+
+  // The session keeps running while it connects a new output, which cannot capture until then.
+  if (connectedMode !== null && connectedMode !== mode) setConnectedMode(null);
+  const isConnecting = sessionStatus === 'ready' && connectedMode === null;
+  const status = isConnecting ? 'starting' : sessionStatus;
+
+  // A layout effect, so that the capture button is disabled in the same frame as the mode change.
+  useLayoutEffect(() => onStatus(status), [status, onStatus]);
 
   useAskOnce(microphone, hasPermission && mode === 'video');
 
@@ -49,6 +63,7 @@ export function Viewfinder({ ref, mode, onStatus }: ViewfinderProps): ReactNode 
     <Camera
       {...cameraProps}
       outputs={[mode === 'photo' ? photos : videos]}
+      onConfigured={() => setConnectedMode(mode)}
       resizeMode="contain"
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
