@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useIsDesk } from '../kit/theme';
-import { useOrganisation } from '../session/state';
+import { NotSyncedYet } from '../session/not-synced-yet';
+import { useHasCache, useOrganisation } from '../session/state';
 import { Screen } from '../shell/screen';
 import { AdminMenu } from './admin-menu';
 import { ConnectionNotice } from './connection-notice';
@@ -10,11 +11,12 @@ import { SetupSteps, useNeedsSetup } from './setup';
 export function AdminScreen(): ReactNode {
   const { name } = useOrganisation();
   const needsSetup = useNeedsSetup();
+  const hasCache = useHasCache();
   if (useIsDesk()) {
     return (
       <Screen title={name} back="never">
         <ConnectionNotice />
-        <SetupSteps />
+        {hasCache ? <SetupSteps /> : <NotSyncedYet />}
       </Screen>
     );
   }

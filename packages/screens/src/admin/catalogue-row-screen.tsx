@@ -7,8 +7,10 @@ import { useDraftedForm } from '../forms/use-drafted-form';
 import { useNewId } from '../forms/use-new-id';
 import { showToast } from '../kit/show-toast';
 import { useSession } from '../session/context';
-import { useCatalogue } from '../session/state';
+import { NotSyncedYet } from '../session/not-synced-yet';
+import { useCatalogue, useHasCache } from '../session/state';
 import { NotFoundScreen } from '../shell/not-found-screen';
+import { Screen } from '../shell/screen';
 import { useGoBack } from '../shell/use-go-back';
 import { ConnectionNotice } from './connection-notice';
 import type { CatalogueProps } from './for-catalogue';
@@ -57,6 +59,14 @@ function Editor({ section, row }: CatalogueProps & { row?: Catalogues[CatalogueN
 export function CatalogueRowScreen({ section }: CatalogueProps): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const row = useCatalogue(section.catalogue).get(id);
+  const hasCache = useHasCache();
   const isNew = id === 'new' && section.addLabel !== undefined;
-  return row || isNew ? <Editor key={id} section={section} row={row} /> : <NotFoundScreen />;
+
+  if (row || isNew) return <Editor key={id} section={section} row={row} />;
+  if (hasCache) return <NotFoundScreen />;
+  return (
+    <Screen title={section.title}>
+      <NotSyncedYet />
+    </Screen>
+  );
 }

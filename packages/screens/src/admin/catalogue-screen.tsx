@@ -1,10 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
-import { useCatalogue } from '../session/state';
+import { NotSyncedYet } from '../session/not-synced-yet';
+import { useCatalogue, useHasCache } from '../session/state';
 import { AdminList } from './admin-list';
 import type { CatalogueProps } from './for-catalogue';
 
 export function CatalogueScreen({ section }: CatalogueProps): ReactNode {
   const catalogue = useCatalogue(section.catalogue);
+  const hasCache = useHasCache();
   const rows = useMemo(
     () =>
       [...catalogue.values()].map((row) => ({
@@ -14,5 +16,7 @@ export function CatalogueScreen({ section }: CatalogueProps): ReactNode {
       })),
     [catalogue, section],
   );
-  return <AdminList section={section} rows={rows} />;
+  return (
+    <AdminList section={section} rows={rows} whileEmpty={hasCache ? undefined : <NotSyncedYet />} />
+  );
 }

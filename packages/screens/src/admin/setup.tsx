@@ -1,7 +1,6 @@
 import { isAdmin } from '@fsc/domain/access/permissions';
 import { counted } from '@fsc/domain/words';
 import { router } from 'expo-router';
-import { useAtomValue } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
@@ -9,8 +8,7 @@ import { Badge } from '../kit/badge';
 import { Button } from '../kit/button';
 import { Group, Row } from '../kit/group';
 import { EmptyState } from '../kit/states';
-import { useSession } from '../session/context';
-import { useCatalogue, useUser } from '../session/state';
+import { useCatalogue, useHasCache, useUser } from '../session/state';
 
 const steps = [
   { path: 'regions', noun: 'region', why: 'Every customer and technician belongs to one' },
@@ -32,7 +30,7 @@ function useCounts(): Record<(typeof steps)[number]['path'], number> {
 /** True for an admin whose organisation lacks something that its first job needs. */
 export function useNeedsSetup(): boolean {
   const { regions, users, models } = useCounts();
-  const hasCache = useAtomValue(useSession().hasCache);
+  const hasCache = useHasCache();
   return isAdmin(useUser()) && hasCache && [regions, users, models].includes(0);
 }
 

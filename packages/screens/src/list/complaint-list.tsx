@@ -1,22 +1,20 @@
 import { filterQuery, type ComplaintFilters } from '@fsc/domain/search/filters';
 import { xor } from 'es-toolkit';
 import { NavigationAwareActivity, router } from 'expo-router';
-import { useAtomValue } from 'jotai';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
-import { View, type HostInstance } from 'react-native';
+import { ScrollView, View, type HostInstance } from 'react-native';
 import { BulkAssign } from '../assign/bulk-assign';
 import { Banner } from '../kit/banner';
 import { Button } from '../kit/button';
 import { Inline } from '../kit/layout';
-import { Loading } from '../kit/states';
 import { useIsDesk } from '../kit/theme';
 import { QueueTiles } from '../queues/queue-tiles';
 import { useRunsDesk } from '../queues/use-queues';
-import { useSession } from '../session/context';
-import { useIsOnline } from '../session/state';
+import { NotSyncedYet } from '../session/not-synced-yet';
+import { useHasCache, useIsOnline } from '../session/state';
 import { Screen } from '../shell/screen';
 import { ExportButton } from '../transfers/export-button';
 import { ListAddress, type Opener } from './address';
@@ -44,7 +42,7 @@ export const ComplaintList = memo(function ComplaintList(): ReactNode {
   const { cards } = list;
   const query = filterQuery(filters);
   const isOnline = useIsOnline();
-  const hasCache = useAtomValue(useSession().hasCache);
+  const hasCache = useHasCache();
   const isDesk = useIsDesk();
   const runsDesk = useRunsDesk();
 
@@ -104,8 +102,10 @@ export const ComplaintList = memo(function ComplaintList(): ReactNode {
             </>
           }
         >
-          {isOnline && !hasCache ? (
-            <Loading label="Fetching your complaints" />
+          {!hasCache ? (
+            <ScrollView>
+              <NotSyncedYet loadingLabel="Fetching your complaints" />
+            </ScrollView>
           ) : (
             <CardList
               cards={cards}

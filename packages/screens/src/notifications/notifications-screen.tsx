@@ -5,9 +5,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { Button } from '../kit/button';
 import { Group } from '../kit/group';
-import { EmptyState, Loading } from '../kit/states';
+import { EmptyState } from '../kit/states';
 import { useSession } from '../session/context';
-import { useIsOnline } from '../session/state';
+import { NotSyncedYet } from '../session/not-synced-yet';
+import { useHasCache } from '../session/state';
 import { Screen } from '../shell/screen';
 import { formatNearDay } from '../time/format';
 import { useTimes } from '../time/use-times';
@@ -15,8 +16,7 @@ import { NotificationRow } from './notification-row';
 import { PermissionNotice } from './permission-notice';
 
 function NoNotifications(): ReactNode {
-  const hasCache = useAtomValue(useSession().hasCache);
-  if (useIsOnline() && !hasCache) return <Loading label="Fetching your notifications" />;
+  if (!useHasCache()) return <NotSyncedYet loadingLabel="Fetching your notifications" />;
   return (
     <EmptyState
       icon={Bell}

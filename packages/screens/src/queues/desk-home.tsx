@@ -10,7 +10,7 @@ import { useAssignees } from '../assign/use-assignees';
 import { Badge } from '../kit/badge';
 import { Group, Row } from '../kit/group';
 import { pushComplaint } from '../list/address';
-import { useCatalogue, useUser } from '../session/state';
+import { useCatalogue, useHasCache, useUser } from '../session/state';
 import { Screen } from '../shell/screen';
 import { formatDay } from '../time/format';
 import { useTimes } from '../time/use-times';
@@ -72,10 +72,11 @@ export function DeskHome(): ReactNode {
   const { role, regionId } = useUser();
   const region = useCatalogue('regions').get(role === 'supervisor' ? (regionId ?? '') : '');
   const { today } = useTimes();
+  const hasCache = useHasCache();
   return (
     <Screen title={region?.name ?? 'All regions'} subtitle={formatDay(today)} back="never">
       {useNeedsSetup() && <SetupSteps />}
-      <Waiting />
+      {hasCache && <Waiting />}
       <Group title="In the field">
         <Row
           icon={CalendarDays}

@@ -1,12 +1,16 @@
 import { isAdmin } from '@fsc/domain/access/permissions';
 import { router, useLocalSearchParams } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { SetUpFirst, useNeedsSetup } from '../admin/setup';
 import { useRegionOptions } from '../catalogues/options';
 import { Banner } from '../kit/banner';
 import { Picker } from '../kit/picker';
 import { EmptyState, Loading } from '../kit/states';
+import { space } from '../kit/theme';
+import { NotSyncedYet } from '../session/not-synced-yet';
 import { useIsOnline, useUser } from '../session/state';
 import { Screen } from '../shell/screen';
 import { JobMap } from './job-map';
@@ -18,7 +22,11 @@ function RegionJobs({ regionId }: { regionId: string }): ReactNode {
   if (jobs.length === 0 && isLoading) return <Loading />;
   return (
     <>
-      {isPartial && <Banner text="Some jobs may be missing. Connect to see them all." />}
+      {isPartial && (
+        <View style={{ marginTop: space.s }}>
+          <Banner icon={WifiOff} text="Some jobs may be missing. Connect to see them all." />
+        </View>
+      )}
       {jobs.length > 0 ? (
         <JobMap jobs={jobs} />
       ) : (
@@ -60,7 +68,7 @@ export function MapScreen(): ReactNode {
       }
     >
       {region && <RegionJobs key={region.value} regionId={region.value} />}
-      {!region && (needsSetup ? <SetUpFirst /> : <Loading />)}
+      {!region && (needsSetup ? <SetUpFirst /> : <NotSyncedYet />)}
     </Screen>
   );
 }

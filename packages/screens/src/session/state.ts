@@ -20,6 +20,10 @@ export function useIsOnline(): boolean {
   return useAtomValue(useSession().isOnline);
 }
 
+export function useHasCache(): boolean {
+  return useAtomValue(useSession().hasCache);
+}
+
 export function useCatalogue<Name extends CatalogueName>(name: Name): Catalogue<Name> {
   return useAtomValue<Catalogue<Name>>(useSession().catalogues[name]);
 }

@@ -8,7 +8,7 @@ import { useCommandForm } from '../forms/use-command-form';
 import type { Values } from '../forms/use-form';
 import type { HistoryProps } from '../history/for-history';
 import { Banner } from '../kit/banner';
-import { Loading } from '../kit/states';
+import { NotSyncedYet } from '../session/not-synced-yet';
 import { useCatalogue } from '../session/state';
 import { Screen } from '../shell/screen';
 import { UnitFields } from './unit-fields';
@@ -64,7 +64,7 @@ export function EditUnitScreen(props: HistoryProps): ReactNode {
   if (hasModels) return <UnitForm {...props} />;
   return (
     <Screen title="Edit unit">
-      <Loading />
+      <NotSyncedYet />
     </Screen>
   );
 }
