@@ -4,15 +4,13 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import type { LeafletMap, MapEvents } from './leaflet-map';
 import './map.css';
 
-/** Without its code the map stays blank, and the screen around it still works. */
-const stayBlank = (): void => {};
-
 export function DeviceMap(props: DeviceMapProps): ReactNode {
   const { label, pins, frame, isStill, tileUrl, gazetteer, colours } = props;
   const element = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<LeafletMap>();
   const use = isStill ? 'still' : props.onPlace && 'placing';
 
+  const onLoadError = useEffectEvent(() => props.onLoadError());
   const onPinPress = useEffectEvent<MapEvents['onPinPress']>((id) => props.onPinPress?.(id));
   const onPlace = useEffectEvent<MapEvents['onPlace']>((position) => props.onPlace?.(position));
   const onViewChange = useEffectEvent<MapEvents['onViewChange']>((view) =>
@@ -21,16 +19,19 @@ export function DeviceMap(props: DeviceMapProps): ReactNode {
 
   useEffect(() => {
     const closing = new AbortController();
-    void import('./leaflet-map').then(({ openMap }) => {
-      if (closing.signal.aborted || !element.current) return;
-      const opened = openMap(element.current, use ?? 'browsing', {
-        onPinPress: (id) => onPinPress(id),
-        onPlace: (position) => onPlace(position),
-        onViewChange: (view) => onViewChange(view),
-      });
-      closing.signal.addEventListener('abort', opened.close);
-      setMap(opened);
-    }, stayBlank);
+    import('./leaflet-map').then(
+      ({ openMap }) => {
+        if (closing.signal.aborted || !element.current) return;
+        const opened = openMap(element.current, use ?? 'browsing', {
+          onPinPress: (id) => onPinPress(id),
+          onPlace: (position) => onPlace(position),
+          onViewChange: (view) => onViewChange(view),
+        });
+        closing.signal.addEventListener('abort', opened.close);
+        setMap(opened);
+      },
+      () => onLoadError(),
+    );
     return () => closing.abort();
   }, [use]);
 

@@ -40,4 +40,7 @@ export interface MapLook {
 }
 
 /** A map fills the view that it is put in. */
-export type DeviceMapProps = MapProps & MapLook;
+export interface DeviceMapProps extends MapProps, MapLook {
+  /** Called by an adapter that downloads its code on demand, if the download fails. */
+  onLoadError: () => void;
+}

@@ -1,6 +1,7 @@
 import { useLayoutEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRecordFooterHeight } from './footer-height';
 import { Column } from './layout';
 import { size, space, useColours, useIsShort } from './theme';
 
@@ -18,6 +19,16 @@ export interface PageProps {
   /** Uses the whole window instead of a reading column. */
   wide?: boolean;
   children?: ReactNode;
+}
+
+function Footer({ children }: { children: ReactNode }): ReactNode {
+  const borderTopColor = useColours().line;
+  const recordHeight = useRecordFooterHeight();
+  return (
+    <View style={[styles.footer, { borderTopColor }]} onLayout={recordHeight}>
+      {children}
+    </View>
+  );
 }
 
 /** The frame of every screen. It keeps clear of the notch, the home bar and the keyboard. */
@@ -60,11 +71,11 @@ export function Page(props: PageProps): ReactNode {
           </ScrollView>
         )}
         {footer ? (
-          <View style={[styles.footer, { borderTopColor: colours.line }]}>
+          <Footer>
             <Column gap="s" style={column}>
               {footer}
             </Column>
-          </View>
+          </Footer>
         ) : null}
       </View>
     </KeyboardAvoidingView>

@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useDevice } from '../device/context';
 import type { MapProps } from '../device/map';
-import { radius, useColours } from '../kit/theme';
+import { Button } from '../kit/button';
+import { Column } from '../kit/layout';
+import { Detail } from '../kit/text';
+import { radius, space, useColours } from '../kit/theme';
 import { useOrganisation } from '../session/state';
 import { gazetteer } from './service-area';
 
@@ -13,12 +16,29 @@ export function MapView({ style, onLayout, ...map }: Props): ReactNode {
   const { Map } = useDevice();
   const { mapTileUrl } = useOrganisation();
   const colours = useColours();
+  const [hasLoadFailed, setLoadFailed] = useState(false);
   if (!Map) return null;
   return (
     <View style={[styles.frame, { backgroundColor: colours.land }, style]} onLayout={onLayout}>
-      <Map {...map} tileUrl={mapTileUrl} gazetteer={gazetteer} colours={colours} />
+      {hasLoadFailed ? (
+        <Column gap="s" grow style={styles.failure}>
+          <Detail centred>The map did not load. Check your connection.</Detail>
+          <Button label="Try again" onPress={() => setLoadFailed(false)} />
+        </Column>
+      ) : (
+        <Map
+          {...map}
+          tileUrl={mapTileUrl}
+          gazetteer={gazetteer}
+          colours={colours}
+          onLoadError={() => setLoadFailed(true)}
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { borderRadius: radius.group, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: { borderRadius: radius.group, overflow: 'hidden' },
+  failure: { alignItems: 'center', justifyContent: 'center', padding: space.m },
+});

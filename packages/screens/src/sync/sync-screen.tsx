@@ -8,6 +8,7 @@ import { OwnHeldWork } from '../held-work/own-held-work';
 import { Button } from '../kit/button';
 import { Group, Row } from '../kit/group';
 import { EmptyState } from '../kit/states';
+import { Detail } from '../kit/text';
 import { useSession } from '../session/context';
 import { useIsOnline } from '../session/state';
 import { Screen } from '../shell/screen';
@@ -58,6 +59,7 @@ export function SyncScreen(): ReactNode {
   const { profile, media, sync } = useSession();
   const syncedAt = useTimes().moment(useAtomValue(profile).serverTime);
   const { pending, stuck } = useUnsent();
+  const isOnline = useIsOnline();
   const troubles = useSyncTroubleCount();
 
   function syncNow(): Promise<void> {
@@ -69,7 +71,12 @@ export function SyncScreen(): ReactNode {
     <Screen
       title="Sync"
       subtitle={`Last contact with the server: ${syncedAt}`}
-      footer={<Button label="Sync now" look="main" icon={RefreshCw} onPress={syncNow} />}
+      footer={
+        <>
+          {!isOnline && <Detail centred>No connection to the server</Detail>}
+          <Button label="Sync now" look="main" icon={RefreshCw} onPress={syncNow} />
+        </>
+      }
     >
       <SyncTrouble />
       {pending.count + stuck.count + troubles === 0 && (

@@ -12,7 +12,19 @@ import { Remedies } from './remedies';
 import { UnsentCell } from './unsent-cell';
 
 const DISCARD_COMPLAINT_WARNING =
-  'Any work that you recorded on this complaint cannot be sent without it.';
+  'Any work that you recorded on this complaint cannot be sent without it. That work stays on this screen until you discard it too.';
+
+/** Explains a refusal that the user cannot correct in a form. */
+function getRefusalAdvice(entry: OutboxEntry, isComplaintMissing: boolean): string | undefined {
+  if (entry.state !== 'refused') return undefined;
+  if (isComplaintMissing && entry.refusal?.code === 'not-permitted') {
+    return 'Its complaint was discarded or is no longer yours. Note down what you need, then discard this.';
+  }
+  if (entry.name === 'recordSignOff') {
+    return 'A signature cannot be corrected. Discard it and take the sign-off again.';
+  }
+  return undefined;
+}
 
 /** One command in the outbox: what it holds, why it is still here, and what can be done. */
 export function UnsentEntry({ entry, why }: { entry: OutboxEntry; why?: string }): ReactNode {
@@ -21,7 +33,8 @@ export function UnsentEntry({ entry, why }: { entry: OutboxEntry; why?: string }
   const complaint = useCachedComplaint(entry.complaintId ?? '');
   // A complaint's forms cannot open once it has left the device, as after its creation is discarded.
   const needsComplaint = entry.complaintId !== null && entry.name !== 'createComplaint';
-  const canOpenForm = !needsComplaint || complaint !== undefined;
+  const isComplaintMissing = needsComplaint && complaint === undefined;
+  const advice = getRefusalAdvice(entry, isComplaintMissing);
 
   return (
     <UnsentCell title={titleOf(entry)} complaintId={entry.complaintId} at={entry.at}>
@@ -32,12 +45,10 @@ export function UnsentEntry({ entry, why }: { entry: OutboxEntry; why?: string }
         </Text>
       ) : null}
       {entry.refusal && <Banner tone="danger" text={entry.refusal.detail} />}
-      {entry.name === 'recordSignOff' && entry.state === 'refused' && (
-        <Detail>A signature cannot be corrected. Discard it and take the sign-off again.</Detail>
-      )}
+      {advice ? <Detail>{advice}</Detail> : null}
       {needsAttention(entry) && (
         <Remedies
-          correctionPath={canOpenForm ? correctionPathOf(entry) : undefined}
+          correctionPath={isComplaintMissing ? undefined : correctionPathOf(entry)}
           discardWarning={entry.name === 'createComplaint' ? DISCARD_COMPLAINT_WARNING : undefined}
           retry={() => retry(entry)}
           discard={() => discard(entry)}
