@@ -15,6 +15,10 @@ export interface LeafletMap {
 /** Around one pin, tiles show its streets. The drawing needs room for the nearest towns instead. */
 const ZOOM = { least: 2, towns: 10, streets: 16, most: 18 };
 
+const PADDING_PX = 48;
+/** The left padding that keeps the westernmost pin clear of the zoom buttons. */
+const ZOOM_BUTTON_PADDING_PX = 84;
+
 function asText(words: string): string {
   return new Option(words).innerHTML;
 }
@@ -72,7 +76,8 @@ export function openMap(
     unshownFrame = undefined;
     map.fitBounds(L.latLngBounds([south, west], [north, east]), {
       maxZoom,
-      padding: [48, 48],
+      paddingTopLeft: [use === 'browsing' ? ZOOM_BUTTON_PADDING_PX : PADDING_PX, PADDING_PX],
+      paddingBottomRight: [PADDING_PX, PADDING_PX],
       animate: false,
     });
   }

@@ -27,7 +27,7 @@ export function BarRow({ label, value, detail, share, tone, onPress }: Props): R
       style={[styles.row, { borderTopColor: colours.line }]}
     >
       <Column gap="xs" grow>
-        <Inline style={styles.spread}>
+        <Inline wrap style={styles.spread}>
           <Text kind="detail">{label}</Text>
           <Text kind="label" style={styles.value}>
             {value}
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     outlineOffset: -3,
   },
-  spread: { justifyContent: 'space-between' },
+  spread: { justifyContent: 'space-between', rowGap: 0 },
   value: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   track: { height: space.s, borderRadius: radius.capsule },
   bar: { height: space.s, minWidth: space.s, borderRadius: radius.capsule },

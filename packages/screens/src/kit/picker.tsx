@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.s,
     paddingHorizontal: space.m,
+    paddingVertical: space.s,
   },
   fill: { flex: 1 },
   edgeToEdge: { marginHorizontal: -space.l },

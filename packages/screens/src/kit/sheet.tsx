@@ -51,7 +51,11 @@ export function Sheet({ title, onClose, tall, footer, children }: SheetProps): R
               <Column style={styles.content}>{children}</Column>
             </ScrollView>
           )}
-          {footer ? <Column gap="xs">{footer}</Column> : null}
+          {footer ? (
+            <Column gap="xs" style={[styles.footer, { borderTopColor: colours.line }]}>
+              {footer}
+            </Column>
+          ) : null}
         </Column>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       </KeyboardAvoidingView>
@@ -105,4 +109,10 @@ const styles = StyleSheet.create({
   // Reaches past the content, so that no focus ring is cut off.
   scroller: { marginHorizontal: -space.l, marginVertical: -space.xs },
   content: { paddingHorizontal: space.l, paddingVertical: space.xs },
+  footer: {
+    marginHorizontal: -space.l,
+    paddingHorizontal: space.l,
+    paddingTop: space.m,
+    borderTopWidth: 1,
+  },
 });

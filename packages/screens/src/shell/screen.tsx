@@ -62,7 +62,7 @@ function Titles({
 }: Pick<ScreenProps, 'title' | 'subtitle' | 'recordId' | 'actions'>): ReactNode {
   const isShort = useIsShort();
   return (
-    <Column gap="none" style={styles.titles}>
+    <Column gap={actions ? 'xs' : 'none'} style={styles.titles}>
       <Inline wrap style={styles.spread}>
         <Heading level={1} kind={isShort ? 'heading' : 'title'} numberOfLines={2}>
           {title}
@@ -73,10 +73,12 @@ function Titles({
           </Inline>
         ) : null}
       </Inline>
-      <Inline style={styles.spread}>
-        {subtitle ? <Detail numberOfLines={2}>{subtitle}</Detail> : null}
-        {recordId ? <SyncMark id={recordId} /> : null}
-      </Inline>
+      {subtitle || recordId ? (
+        <Inline>
+          {subtitle ? <Detail numberOfLines={2}>{subtitle}</Detail> : null}
+          {recordId ? <SyncMark id={recordId} /> : null}
+        </Inline>
+      ) : null}
     </Column>
   );
 }
