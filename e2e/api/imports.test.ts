@@ -54,6 +54,27 @@ test('units with the same customer name, phone and region share a customer', asy
   expect(sites[2].warranty_end).toBe('2031-01-01');
 });
 
+test.for([
+  { mode: 'a dry run', query: '?dryRun=true', rowsBetween: 600 },
+  { mode: 'an import', query: '', rowsBetween: 0 },
+  { mode: 'an import', query: '', rowsBetween: 300 },
+])(
+  "$mode reports a customer's second pin, $rowsBetween rows after the first",
+  async ({ query, rowsBetween }, { server }) => {
+    const admin = await server.as('admin');
+    await sendFile(admin, 'units', unitsCsv({ serialNo: 'NEW-00001' }, { serialNo: 'NEW-00002' }));
+    const file = unitsCsv(
+      { serialNo: 'NEW-00001', lat: '18.5', lng: '73.8' },
+      ...manyUnits(rowsBetween),
+      { serialNo: 'NEW-00002', lat: '19.9', lng: '73.7' },
+    );
+
+    const { body } = await sendFile(admin, `units${query}`, file);
+
+    expect(body.rows.at(-1).note).toBe('Asha Bhosale already has another pin, which is kept');
+  },
+);
+
 test('a dry run saves nothing, and a second import changes nothing', async ({ server }) => {
   const admin = await server.as('admin');
   const file = unitsCsv(...manyUnits(600));

@@ -53,7 +53,8 @@ function differences(customer: Customer, row: OwnerCells): string[] {
 
 export function createOwners(tx: Queryable, now: Instant): Owners {
   const alike = new Map<string, Customer[]>();
-  const pinnedIds = new Set<string>();
+  /** Pins that earlier rows supplied, by customer id. A look-up does not see unsaved changes. */
+  const addedPins = new Map<string, Pin>();
 
   function remember(customer: Customer): void {
     const key = likenessKey(customer.name, customer.phone);
@@ -61,14 +62,14 @@ export function createOwners(tx: Queryable, now: Instant): Owners {
   }
 
   /** Technicians correct details on site, so a file only ever supplies a pin that is missing. */
-  function complete(customer: Customer, row: OwnerCells): RowPlan {
+  function complete(stored: Customer, row: OwnerCells): RowPlan {
+    const customer = { ...stored, ...addedPins.get(stored.id) };
     const kept = differences(customer, row).join(', ');
     const note = kept ? `${customer.name} already has another ${kept}, which is kept` : undefined;
 
     const pin = pinOf(row);
-    const needsPin = customer.lat === null && !pinnedIds.has(customer.id);
-    if (!needsPin || pin.lat === null) return { changes: [], note };
-    pinnedIds.add(customer.id);
+    if (customer.lat !== null || pin.lat === null) return { changes: [], note };
+    addedPins.set(customer.id, pin);
     return { changes: [update('customers', customer, pin)], note };
   }
 
