@@ -1,4 +1,4 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { changesSomething, type Change } from '@fsc/domain/changes/change';
 import type { Step } from '@fsc/domain/changes/step';
 import { isRefusal, refuse, type Refusal } from '@fsc/domain/refusals';
@@ -78,18 +78,25 @@ export async function planImport(planning: Planning): Promise<ImportReport> {
     return changes;
   }
 
-  let done = 0;
-  for (const sources of chunk(table.rows, BATCH_ROWS)) {
-    await letOthersRun();
-    const rows = sources.map((source) => ({ source, row: read(source) }));
-    await importer.lookUp?.(compact(rows.map(({ row }) => row.fields)));
-    const changes = rows.flatMap(({ source, row }) => planRow(source, row));
-
-    done += sources.length;
-    const detail = `${kindLabels[kind]}, rows ${sources[0]?.number}–${sources.at(-1)?.number}`;
-    if (changes.length > 0 && report.errorCount === 0)
-      save?.({ action: 'importRows', detail, changes });
-    onDone(done);
+  async function saveBatch(batch: Step | undefined): Promise<void> {
+    await yieldToEventLoop();
+    if (batch && batch.changes.length > 0 && report.errorCount === 0) save?.(batch);
   }
+
+  let plannedRowCount = 0;
+  let unsavedBatch: Step | undefined;
+  for (const sources of chunk(table.rows, BATCH_ROWS)) {
+    const rows = sources.map((source) => ({ source, row: read(source) }));
+    const validRows = compact(rows.map(({ row }) => row.fields));
+    // Queries run in order. With the look-up queued first, planning overlaps the previous write.
+    await Promise.all([importer.lookUp?.(validRows), saveBatch(unsavedBatch)]);
+
+    const changes = rows.flatMap(({ source, row }) => planRow(source, row));
+    const detail = `${kindLabels[kind]}, rows ${sources[0]?.number}–${sources.at(-1)?.number}`;
+    unsavedBatch = { action: 'importRows', detail, changes };
+    plannedRowCount += sources.length;
+    onDone(plannedRowCount);
+  }
+  await saveBatch(unsavedBatch);
   return report;
 }

@@ -27,7 +27,7 @@ export interface Importer<Fields = object> {
   named?: Named[];
   /** The accounts that need a first password, once every row is planned. */
   newUsers?: User[];
-  /** Fetches what the next rows need. */
+  /** Fetches what `rows` need. Earlier rows' changes may not be in the database yet. */
   lookUp?(rows: Fields[]): Promise<void>;
   plan(row: Fields): RowPlan | Refusal;
 }

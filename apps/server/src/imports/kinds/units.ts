@@ -124,11 +124,8 @@ export async function unitImporter(tx: Queryable, now: Instant): Promise<Importe
     }),
     named: models,
     async lookUp(rows) {
-      uses = await usesOf(
-        tx,
-        rows.map(({ serialNo }) => serialNo),
-      );
-      await owners.lookUp(rows.filter(({ serialNo }) => !uses.has(serialNo)));
+      const serials = rows.map(({ serialNo }) => serialNo);
+      [uses] = await Promise.all([usesOf(tx, serials), owners.lookUp(rows)]);
     },
     plan: (row) => contradictionIn(row) ?? planUnit(owners, row, uses.get(row.serialNo)),
   };
