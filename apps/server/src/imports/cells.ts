@@ -1,3 +1,4 @@
+import { isPrintableAscii } from '@fsc/domain/input/digits';
 import type { Column } from '@fsc/domain/transfers/columns';
 import { withoutFormulaGuard } from '@fsc/domain/transfers/csv';
 
@@ -15,6 +16,7 @@ const KEPT_AS_TEXT = /^'(\d.*)$|^="(.*)"$/;
 
 /** Evens out what cannot be seen: how accents are stored, kinds of space, and control codes. */
 export function tidy(text: string): string {
+  if (isPrintableAscii(text)) return text.trim();
   return text
     .normalize('NFC')
     .replace(/\r\n?/g, '\n')

@@ -45,16 +45,17 @@ export function addRow(report: ImportReport, row: RowReport): void {
   if (row.note || report.rows.length < LISTED_PLAIN_ROWS) report.rows.push(row);
 }
 
-/** An update in words, such as "Warranty months: 60 → 84". */
-export function describeEdits(kind: ImportKind, { named }: Importer, change: Change): string[] {
-  function shown(value: unknown): string {
-    if (typeof value === 'number') return String(value);
-    if (typeof value !== 'string') return 'none';
-    return named?.find(({ id }) => id === value)?.name ?? value;
-  }
+function formatValue(value: unknown, { named }: Importer): string {
+  if (typeof value === 'number') return String(value);
+  if (typeof value !== 'string') return 'none';
+  return named?.find(({ id }) => id === value)?.name ?? value;
+}
 
+/** An update in words, such as "Warranty months: 60 → 84". */
+export function describeEdits(kind: ImportKind, importer: Importer, change: Change): string[] {
   return Object.entries(change.before ?? {}).map(([field, before]) => {
     const label = labelOfColumn(kind, field.replace(/Id$/, ''));
-    return `${label}: ${shown(before)} → ${shown(change.after?.[field])}`;
+    const after = change.after?.[field];
+    return `${label}: ${formatValue(before, importer)} → ${formatValue(after, importer)}`;
   });
 }

@@ -60,8 +60,9 @@ export async function planImport(planning: Planning): Promise<ImportReport> {
 
   function planRow(source: SheetRow, row: ReadRow<object>): Change[] {
     const key = keyIn(row);
-    const first = firstWithKey.get(keyOf(key));
-    if (key && !first) firstWithKey.set(keyOf(key), source);
+    const normalisedKey = keyOf(key);
+    const first = firstWithKey.get(normalisedKey);
+    if (key && !first) firstWithKey.set(normalisedKey, source);
 
     const plan = first ? planRepeat(row, first) : row.fields && importer.plan(row.fields);
     if (!plan || !row.fields || isRefusal(plan)) {

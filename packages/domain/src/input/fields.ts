@@ -83,7 +83,8 @@ export function wholeNumber(label: string, min: number, max: number): Joi.Number
 }
 
 export function isDay(value: string): boolean {
-  return DAY.test(value) && new Date(value).toJSON()?.startsWith(value);
+  // `Date` either rejects a day past the month's end or rolls it over into the next month.
+  return DAY.test(value) && new Date(value).getUTCDate() === Number(value.slice(-2));
 }
 
 export function day(label: string): Joi.StringSchema {
@@ -106,6 +107,8 @@ export function instant(label: string): Joi.StringSchema {
   return saying(`${label} must be a date and time`, schema);
 }
 
-export const latitude = optional(decimal('Latitude must be from -90 to 90').min(-90).max(90));
-export const longitude = optional(decimal('Longitude must be from -180 to 180').min(-180).max(180));
+export const latitudeNumber = decimal('Latitude must be from -90 to 90').min(-90).max(90);
+export const longitudeNumber = decimal('Longitude must be from -180 to 180').min(-180).max(180);
+export const latitude = optional(latitudeNumber);
+export const longitude = optional(longitudeNumber);
 export const reason = text('Reason', 500);

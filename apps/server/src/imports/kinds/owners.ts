@@ -56,8 +56,7 @@ export function createOwners(tx: Queryable, now: Instant): Owners {
   /** Pins that earlier rows supplied, by customer id. A look-up does not see unsaved changes. */
   const addedPins = new Map<string, Pin>();
 
-  function remember(customer: Customer): void {
-    const key = likenessKey(customer.name, customer.phone);
+  function cacheCustomer(key: string, customer: Customer): void {
     alike.set(key, (alike.get(key) ?? []).concat(customer));
   }
 
@@ -81,19 +80,22 @@ export function createOwners(tx: Queryable, now: Instant): Owners {
         select ${fieldsOf('customers', 'cu')} from customers cu
         where cu.name_folded || right(cu.phone_digits, 6) = any(${keys.filter((key) => !alike.has(key))})
         order by cu.created_at, cu.id`);
-      customers.forEach(remember);
+      for (const customer of customers) {
+        cacheCustomer(likenessKey(customer.name, customer.phone), customer);
+      }
     },
     findOrAdd(row) {
       const { customerName: name, phone, address, region } = row;
+      const key = likenessKey(name, phone);
       const known = alike
-        .get(likenessKey(name, phone))
+        .get(key)
         ?.find((other) => other.regionId === region.id && isSamePhone(other.phone, phone));
       if (known) return { ...complete(known, row), customerId: known.id };
 
       const id = randomUUID();
       const { lat, lng } = pinOf(row);
       const customer = { id, name, phone, address, lat, lng, regionId: region.id, createdAt: now };
-      remember(customer);
+      cacheCustomer(key, customer);
       return { changes: [insert('customers', customer)], customerId: id };
     },
   };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ProductModel } from '@fsc/domain/catalogues/records';
 import { insert } from '@fsc/domain/changes/change';
 import { contactFields } from '@fsc/domain/customers/fields';
+import { latitudeNumber, longitudeNumber } from '@fsc/domain/input/fields';
 import { refuse, type Refusal } from '@fsc/domain/refusals';
 import type { Day, Instant } from '@fsc/domain/time/calendar';
 import { unitFields } from '@fsc/domain/units/fields';
@@ -119,8 +120,9 @@ export async function unitImporter(tx: Queryable, now: Instant): Promise<Importe
       phone: contactFields.phone.required(),
       address: contactFields.address.required(),
       region: nameOfRegion(regions).required(),
-      lat: contactFields.lat,
-      lng: contactFields.lng,
+      // Blank cells never reach the schema, so these skip the slow blank check in `optional`.
+      lat: latitudeNumber,
+      lng: longitudeNumber,
     }),
     named: models,
     async lookUp(rows) {
