@@ -28,12 +28,8 @@ function pieceIn({ headers, raw }: FastifyRequest, { sizeBytes }: Evidence): Pie
   return { start, end, bytes: raw.iterator({ destroyOnReturn: false }) };
 }
 
-function codeOf(error: unknown): unknown {
-  return errorCodeOf(error);
-}
-
 function explained(error: unknown): unknown {
-  const code = codeOf(error);
+  const code = errorCodeOf(error);
   if (code === 'ENOSPC' || code === 'EDQUOT') return new RefusalError('media-disk-full');
   return code === 'ECONNRESET' ? new RefusalError('upload-stalled') : error;
 }
@@ -55,7 +51,7 @@ export function uploadRoutes(app: FastifyInstance, services: Services): void {
       const { uploadState } = await findUpload(services.db, uploader, ref);
       if (uploadState === 'done') return finished;
       // Or it has just verified the bytes, and is about to finish.
-      if (codeOf(error) === 'ENOENT' && triesLeft > 0) {
+      if (errorCodeOf(error) === 'ENOENT' && triesLeft > 0) {
         return advance(uploader, ref, (again) => resumeUpload(services, again), triesLeft - 1);
       }
       throw explained(error);
