@@ -1,3 +1,4 @@
+import { sampleId } from '@fsc/dev/sample/ids';
 import { expect } from 'vitest';
 import { complaintId, newComplaint } from '../support/sample';
 import { test } from './fixtures';
@@ -38,4 +39,16 @@ test('an alias grants no access to another region', async ({ server }) => {
   const edit = { unitId: entered.unit.id, warrantyEnd: '2099-03-31' };
 
   expect((await outsider.command('editUnit', edit)).status).toBe(403);
+});
+
+test("moving a re-entered customer moves the existing customer's complaints", async ({
+  server,
+}) => {
+  const admin = await server.as('admin');
+  const { entered, existing } = await reenterSite(admin);
+  const regionId = sampleId('region', 'Nashik');
+
+  await admin.command('moveCustomer', { customerId: entered.customer.id, regionId });
+
+  expect(await admin.complaint(existing.id)).toMatchObject({ regionId, customer: { regionId } });
 });

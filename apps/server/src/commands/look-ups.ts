@@ -5,7 +5,7 @@ import { lockComplaintsOfCustomer } from '../complaints/load';
 import { valueOf, type Queryable } from '../database/database';
 import { recordJson, sqlName } from '../database/json';
 import { hasInk } from '../sign-off/ink';
-import { selectSites } from '../sites/site-sql';
+import { matchIdOrAlias, selectSites } from '../sites/site-sql';
 
 type Finder<Value> = (tx: Queryable, key: string) => Promise<Value | undefined>;
 
@@ -29,11 +29,6 @@ function underLock<Value>(lockName: (key: string) => string, find: Finder<Value>
     const [, value] = await Promise.all([tx.rows(lock), find(tx, key)]);
     return value;
   };
-}
-
-/** Matches `id`, or the record that `id` is an alias of. */
-function matchIdOrAlias(id: string): Sql {
-  return sql`= any(array[${id}::uuid, (select target_id from site_aliases where id = ${id})])`;
 }
 
 /** Customers, units and serials are locked as they are read, since the command may change them. */

@@ -9,6 +9,7 @@ import { readableBy } from '../access/scope-sql';
 import type { Queryable } from '../database/database';
 import { fieldsOf } from '../database/json';
 import { isOneOf } from '../database/one-of';
+import { matchIdOrAlias } from '../sites/site-sql';
 import type { RawDocument } from '../sync/raw-document';
 import { complaintsWithSites, documentJson, documentVersion, fileJson } from './document-sql';
 
@@ -37,7 +38,7 @@ export async function lockComplaintsOfCustomer(
   tx: Queryable,
   customerId: string,
 ): Promise<ComplaintFile[]> {
-  const locked = await lockAndLoad(tx, sql`c.customer_id = ${customerId}`);
+  const locked = await lockAndLoad(tx, sql`c.customer_id ${matchIdOrAlias(customerId)}`);
   return locked.map(({ file }) => file);
 }
 
