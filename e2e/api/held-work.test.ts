@@ -4,7 +4,7 @@ import { currentSignOff } from '@fsc/domain/sign-off/sign-off';
 import { currentResolution } from '@fsc/domain/work-logs/work-log';
 import { expect } from 'vitest';
 import { newPhoto, newSwap, resolving } from '../support/field-work';
-import { complaintId, newLog, newSignOff, userId } from '../support/sample';
+import { complaintId, newComplaint, newLog, newSignOff, userId } from '../support/sample';
 import { test } from './fixtures';
 
 const id = complaintId('inProgress');
@@ -132,6 +132,26 @@ test("a supervisor's queued note is held when the complaint has left their regio
   expect(heldOn(desk)).toMatchObject([{ name: 'addWorkLog' }]);
   expect(desk.unsent()).toMatchObject([{ name: 'changePriority', state: 'refused' }]);
 });
+
+test.for([
+  ['region', { regionId: sampleId('region', 'Nashik') }],
+  ['role', { role: 'technician' }],
+] as const)(
+  "a supervisor's first note on a complaint is held when their %s has changed",
+  async ([, edits], { server, openPhone }) => {
+    const admin = await server.as('admin');
+    const complaint = newComplaint();
+    await admin.command('createComplaint', complaint);
+    const desk = await openPhone('supervisor');
+    desk.goOffline();
+    await desk.session.submit('addWorkLog', newLog(complaint.id));
+    await admin.command('editUser', { id: userId('supervisor'), ...edits });
+
+    await desk.goOnline();
+
+    expect(heldOn(desk)).toMatchObject([{ name: 'addWorkLog' }]);
+  },
+);
 
 test('a direct call, and queued work from a stranger to the job, are refused and not held', async ({
   server,

@@ -11,12 +11,18 @@ import type { Order } from '../commands/order';
 import type { Queryable } from '../database/database';
 import type { Journal } from '../journal/journal';
 
-/** Only the audit trail remembers a supervisor who has moved, or whose complaint has. */
+/** Whether `actor` supervised `complaint` before their own role or region changed, or its region did. */
 async function onceSupervised(
   tx: Queryable,
   { actor, complaint }: ComplaintContext,
 ): Promise<boolean> {
+  const formerRoles = await tx.rows(sql`
+    select from former_supervisors
+    where user_id = ${actor.id} and region_id = ${complaint.regionId}`);
+  if (formerRoles.length > 0) return true;
   if (isAdmin(actor)) return false;
+
+  // Only the audit trail records a complaint's former regions.
   const leftRegion = JSON.stringify([
     { table: 'complaints', before: { regionId: actor.regionId } },
   ]);
