@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { checkInNow, finishInterruptedCheckIns } from '@fsc/client/visits/check-in';
 import { expect } from 'vitest';
-import { complaintId as idOf, userId } from '../support/sample';
+import { resolving } from '../support/field-work';
+import { complaintId as idOf, newLog, newSignOff, userId } from '../support/sample';
 import { test } from './fixtures';
 
 const complaintId = idOf('lowPriority');
@@ -74,6 +75,80 @@ test('a cancelled visit keeps its reason, and someone who arrived unaware still 
     { checkInAt: expect.any(String), checkInLat: null, cancelReason: null },
   ]);
   expect(audit.slice(-2).map(({ detail }) => detail)).toEqual(['School holiday', 'no GPS']);
+});
+
+/** Plans a visit, which the technician then checks in to with no connection. */
+async function checkInOffline(supervisor, openPhone) {
+  const visit = newRef();
+  await supervisor.command('planVisit', { ...visit, plannedAt: '2027-03-01T10:00Z' });
+  const phone = await openPhone('technician');
+  phone.goOffline();
+  await phone.session.submit('checkIn', { ...visit, ...here });
+  return { phone, visit };
+}
+
+test("an accepted visit is kept apart from the new assignee's on the same plan", async ({
+  server,
+  openPhone,
+}) => {
+  const [supervisor, successor] = await Promise.all([
+    server.as('supervisor'),
+    server.as('technician2'),
+  ]);
+  const { phone, visit } = await checkInOffline(supervisor, openPhone);
+  await phone.session.submit('checkOut', { ...visit, outcome: 'Needs a panel' });
+  await supervisor.command('assignComplaint', { complaintId, assigneeId: userId('technician2') });
+  await successor.command('checkIn', visit);
+  await phone.goOnline();
+
+  const ids = phone.get(phone.session.heldWork).map(({ id }) => id);
+  await supervisor.post('/api/held-work/accept', { complaintId, ids });
+
+  expect((await supervisor.complaint(complaintId)).visits).toMatchObject([
+    { technicianId: userId('technician2'), checkOutAt: null },
+    { technicianId: userId('technician'), checkInLat: here.lat, outcome: 'Needs a panel' },
+  ]);
+});
+
+test("the earlier of one user's two check-ins stands, although it syncs last", async ({
+  server,
+  openPhone,
+}) => {
+  const [supervisor, secondDevice] = await Promise.all([
+    server.as('supervisor'),
+    server.as('technician'),
+  ]);
+  const { phone, visit } = await checkInOffline(supervisor, openPhone);
+  const checkInAt = phone.unsent()[0].at;
+  server.advanceClock(60_000);
+  await secondDevice.command('checkIn', visit);
+
+  await phone.goOnline();
+
+  expect(phone.complaint(complaintId).visits).toMatchObject([{ checkInAt, checkInLat: here.lat }]);
+});
+
+test("a queued check-out replaces the one that a supervisor's Resolve made", async ({
+  server,
+  openPhone,
+}) => {
+  const [phone, supervisor] = await Promise.all([openPhone('technician'), server.as('supervisor')]);
+  const visit = newRef();
+  await phone.session.send('checkIn', visit);
+  phone.goOffline();
+  await phone.session.submit('checkOut', { ...visit, outcome: 'The owner would not sign' });
+  const checkOutAt = phone.unsent()[0].at;
+  await supervisor.command('changeStatus', { complaintId, from: 'Open', to: 'InProgress' });
+  await supervisor.command('addWorkLog', newLog(complaintId, 'Replaced the panel', 'resolution'));
+  await supervisor.command('recordSignOff', await newSignOff(complaintId));
+  await supervisor.command('changeStatus', resolving(complaintId));
+
+  await phone.goOnline();
+
+  expect(await supervisor.complaint(complaintId)).toMatchObject({
+    status: 'Resolved',
+    visits: [{ checkOutAt, outcome: 'The owner would not sign' }],
+  });
 });
 
 test('two taps while the fix is slow make one check-in and one start', async ({

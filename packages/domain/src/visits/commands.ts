@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { v5 as uuidFromName } from 'uuid';
 import { mayWorkOn } from '../access/permissions';
 import { insert, save, update } from '../changes/change';
 import { complaintCommand, type ComplaintContext, type RecordRef } from '../commands/command';
@@ -39,8 +40,12 @@ function newVisit(context: ComplaintContext, id: string, plannedAt: Instant): Vi
   };
 }
 
+function findVisit(complaint: ComplaintFile, visitId: string): Visit | undefined {
+  return complaint.visits.find(({ id }) => id === visitId);
+}
+
 function upcomingVisit(complaint: ComplaintFile, visitId: string): Visit | Refusal {
-  const visit = complaint.visits.find(({ id }) => id === visitId);
+  const visit = findVisit(complaint, visitId);
   if (!visit) return refuse('unknown-record');
   if (visit.checkInAt) return refuse('visit-started');
   return visit.cancelReason ? refuse('visit-cancelled') : visit;
@@ -87,20 +92,32 @@ export const cancelVisit = complaintCommand<RecordRef & { reason: string }>({
 });
 
 /**
+ * The id of the visit that `userId` gets by checking in to `visitId` after a colleague did. It is
+ * derived, so that a check-out queued with `visitId` finds that visit.
+ */
+function getSeparateVisitId(visitId: string, userId: string): string {
+  return uuidFromName(`visit:${visitId}:${userId}`, uuidFromName.URL);
+}
+
+/**
  * Starts the planned visit with this id, or an unplanned one. Someone who arrived before hearing
- * of a cancellation was still there, so the check-in stands.
+ * of a cancellation or of a colleague's check-in was still there, so the check-in stands. Of one
+ * user's check-ins to a visit, the earliest stands, whichever device syncs first.
  */
 export const checkIn = complaintCommand<RecordRef & Partial<Pin>>({
   input: Joi.object({ ...recordRef, lat: latitude, lng: longitude }),
   allow: mayWorkOn,
   decide(context, input) {
     const { actor, complaint, at, receivedAt } = context;
-    const planned = complaint.visits.find(({ id }) => id === input.id);
-    if (planned?.checkInAt) return planned.technicianId === actor.id ? [] : refuse('visit-started');
+    const planned = findVisit(complaint, input.id);
+    const isStartedByColleague = planned?.checkInAt && planned.technicianId !== actor.id;
+    const visitId = isStartedByColleague ? getSeparateVisitId(input.id, actor.id) : input.id;
+    const existing = findVisit(complaint, visitId);
+    if (existing?.checkInAt && existing.checkInAt <= at) return [];
 
     const { lat, lng } = pinOf(input);
-    const change = save('visits', planned, {
-      ...(planned ?? newVisit(context, input.id, at)),
+    const change = save('visits', existing, {
+      ...(existing ?? newVisit(context, visitId, at)),
       technicianId: actor.id,
       checkInAt: at,
       checkInLat: lat,
@@ -112,13 +129,22 @@ export const checkIn = complaintCommand<RecordRef & Partial<Pin>>({
   },
 });
 
+/** Resolve ends a visit with a copy of the resolution, which a check-out can replace with no loss. */
+function hasResolutionAsOutcome({ workLogs }: ComplaintFile, { outcome }: Visit): boolean {
+  return workLogs.some((log) => log.type === 'resolution' && log.text === outcome);
+}
+
 export const checkOut = complaintCommand<RecordRef & { outcome: string }>({
   input: Joi.object({ ...recordRef, outcome: text('Outcome', 4000).required() }),
   allow: mayWorkOn,
-  decide({ complaint, at }, input) {
-    const visit = complaint.visits.find(({ id }) => id === input.id);
+  decide({ actor, complaint, at }, input) {
+    const separateVisit = findVisit(complaint, getSeparateVisitId(input.id, actor.id));
+    const visit = separateVisit ?? findVisit(complaint, input.id);
     if (!visit?.checkInAt) return refuse('visit-not-started');
-    if (visit.checkOutAt) return visit.outcome === input.outcome ? [] : refuse('visit-finished');
+    if (visit.outcome === input.outcome) return [];
+    if (visit.checkOutAt && !hasResolutionAsOutcome(complaint, visit)) {
+      return refuse('visit-finished');
+    }
     return [checkOutStep(visit, input.outcome, at)];
   },
 });
