@@ -4,6 +4,7 @@ import { currentSignOff } from '@fsc/domain/sign-off/sign-off';
 import { currentResolution } from '@fsc/domain/work-logs/work-log';
 import { expect } from 'vitest';
 import { newPhoto, newSwap, resolving } from '../support/field-work';
+import { makePhoto } from '../support/media-files';
 import { complaintId, newComplaint, newLog, newSignOff, userId } from '../support/sample';
 import { test } from './fixtures';
 
@@ -152,6 +153,44 @@ test.for([
     expect(heldOn(desk)).toMatchObject([{ name: 'addWorkLog' }]);
   },
 );
+
+test('work on a complaint created after its author left the region is refused', async ({
+  server,
+}) => {
+  const admin = await server.as('admin');
+  const regionId = sampleId('region', 'Nashik');
+  await admin.command('editUser', { id: userId('supervisor'), regionId });
+  server.advanceClock(60_000);
+  const complaint = newComplaint();
+  await admin.command('createComplaint', complaint);
+  const formerSupervisor = await server.as('supervisor');
+
+  const { body } = await formerSupervisor.post('/api/sync', {
+    commands: [{ key: 'a-key', name: 'addWorkLog', input: newLog(complaint.id) }],
+  });
+
+  expect(body.outcomes).toMatchObject([{ outcome: 'refused', refusal: { code: 'not-permitted' } }]);
+});
+
+test('a photo is kept as late work when its complaint is Closed while it is hashed', async ({
+  server,
+  openPhone,
+}) => {
+  const [phone, supervisor] = await Promise.all([openPhone('technician'), server.as('supervisor')]);
+  const job = { complaintId: complaintId('resolved') };
+  const photo = phone.platform.files.temporary(await makePhoto());
+  async function hashAfterClose() {
+    await supervisor.command('changeStatus', { ...job, from: 'Resolved', to: 'Closed' });
+    await phone.session.sync();
+    return photo.sha256();
+  }
+
+  const file = { ...photo, sha256: hashAfterClose };
+  await phone.session.media.add({ ...job, file, tag: 'repair', source: 'camera' });
+  await phone.session.sync();
+
+  expect(heldOn(phone)).toMatchObject([{ name: 'addEvidence', isLate: true }]);
+});
 
 test('a direct call, and queued work from a stranger to the job, are refused and not held', async ({
   server,

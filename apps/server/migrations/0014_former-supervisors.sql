@@ -2,13 +2,14 @@
 create table former_supervisors (
   user_id uuid not null references users,
   region_id uuid not null references regions,
+  left_at timestamptz not null default now(),
   primary key (user_id, region_id)
 );
 
 create function record_former_supervisor() returns trigger language plpgsql as $$
 begin
   insert into former_supervisors (user_id, region_id) values (old.id, old.region_id)
-  on conflict do nothing;
+  on conflict (user_id, region_id) do update set left_at = now();
   return null;
 end $$;
 

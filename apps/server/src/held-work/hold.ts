@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { isAdmin } from '@fsc/domain/access/permissions';
 import type { ComplaintContext } from '@fsc/domain/commands/command';
 import type { HeldWork } from '@fsc/domain/held-work/held-work';
-import { asIfAssigned, holdStep, onceWorkedOn } from '@fsc/domain/held-work/rules';
+import {
+  asIfAssigned,
+  holdStep,
+  isHoldableRefusal,
+  onceWorkedOn,
+} from '@fsc/domain/held-work/rules';
 import { refuse, type Refusal } from '@fsc/domain/refusals';
 import type { Outcome } from '@fsc/domain/sync/protocol';
 import { isDroppedWhenRefused } from '@fsc/domain/sync/waiting';
@@ -18,7 +23,8 @@ async function onceSupervised(
 ): Promise<boolean> {
   const formerRoles = await tx.rows(sql`
     select from former_supervisors
-    where user_id = ${actor.id} and region_id = ${complaint.regionId}`);
+    where user_id = ${actor.id} and region_id = ${complaint.regionId}
+      and left_at >= ${complaint.createdAt}`);
   if (formerRoles.length > 0) return true;
   if (isAdmin(actor)) return false;
 
@@ -42,11 +48,11 @@ export async function holdIfLate(
   journal: Journal,
   context: ComplaintContext,
   order: Order,
-  { code }: Refusal,
+  refusal: Refusal,
 ): Promise<Outcome | undefined> {
   const { actor, complaint, at, receivedAt } = context;
   const { command, name, input } = order;
-  if (code !== 'not-permitted' && code !== 'complaint-closed') return undefined;
+  if (!isHoldableRefusal(refusal)) return undefined;
   if (!command || !asIfAssigned(command).allow(context, input)) return undefined;
   if (!onceWorkedOn(actor, complaint) && !(await onceSupervised(journal.tx, context))) {
     return undefined;

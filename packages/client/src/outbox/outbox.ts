@@ -1,4 +1,5 @@
 import { commands, type CommandName, type InputOf } from '@fsc/domain/commands/registry';
+import { isHoldableRefusal } from '@fsc/domain/held-work/rules';
 import { validate } from '@fsc/domain/input/validate';
 import { isRefusal, refuse, type Refusal } from '@fsc/domain/refusals';
 import type { Instant } from '@fsc/domain/time/calendar';
@@ -15,7 +16,7 @@ export type Typed<Name extends CommandName> = { [Field in keyof InputOf<Name>]?:
 export interface Outbox {
   /**
    * `at` is for work that happened before it could be saved, such as a check-in awaiting a fix. It is
-   * queued even if its author has lost the complaint since, so that the server can hold it.
+   * queued even if the complaint has since been reassigned or Closed, so that the server can hold it.
    */
   submit: <Name extends CommandName>(
     name: Name,
@@ -84,7 +85,7 @@ export function createOutbox(workspace: Workspace, sync: () => Promise<void>): O
       const decision = decideLocally({ ...store.get(state.confirmed), complaints }, action);
       const hasNoEffect = !isRefusal(decision) && decision.length === 0;
       refusal = isRefusal(decision) ? decision : undefined;
-      if (isDeferred && refusal?.code === 'not-permitted') refusal = undefined;
+      if (isDeferred && refusal && isHoldableRefusal(refusal)) refusal = undefined;
       if (refusal || hasNoEffect) return {};
       return { put: [[action.id, { ...action, position, state: 'pending' }]] };
     }, action.complaintId);

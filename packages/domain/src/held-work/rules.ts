@@ -7,6 +7,7 @@ import type { Command } from '../commands/command';
 import type { Complaint } from '../complaints/complaint';
 import { complaintId } from '../complaints/fields';
 import { id } from '../input/fields';
+import type { Refusal } from '../refusals';
 import type { HeldWork } from './held-work';
 
 /** The held work that a supervisor saw, and now accepts or dismisses. */
@@ -19,6 +20,11 @@ export const heldWorkChoice = Joi.object<HeldWorkChoice>({
   complaintId,
   ids: Joi.array().items(id()).min(1).max(1000).required(),
 });
+
+/** True for the refusals that queued work gets after its author lost the complaint, or after Close. */
+export function isHoldableRefusal({ code }: Refusal): boolean {
+  return code === 'not-permitted' || code === 'complaint-closed';
+}
 
 export function onceWorkedOn(person: Person, complaint: Complaint): boolean {
   const wasTheirs = [complaint.createdBy, complaint.assigneeId, ...complaint.formerAssigneeIds];
