@@ -16,6 +16,12 @@ async function sampleClaim(caller) {
   return { id: (await caller.complaint(closed)).replacements[0].id, complaintId: closed };
 }
 
+test('blank query parameters are ignored', async ({ server }) => {
+  const supervisor = await server.as('supervisor');
+
+  expect(await serialsIn(supervisor, 'status=&manufacturer=&after=')).toEqual(['INV-27755']);
+});
+
 test('the queue holds standing under-warranty swaps, by manufacturer', async ({ server }) => {
   const supervisor = await server.as('supervisor');
   const swap = await swapUnit(supervisor, complaintId('inProgress'), 'INV-90001');

@@ -238,3 +238,10 @@ test('a period that is backwards, too long or no date is refused by name', async
   );
   expect(await refusal('from=2026-02-30&to=2026-03-01')).toBe('From must be a real date');
 });
+
+test('a blank regionId is ignored', async ({ server }) => {
+  const admin = await server.as('admin');
+  const expected = (await admin.get(`/api/dashboard?${MARCH}`)).body;
+
+  expect((await admin.get(`/api/dashboard?${MARCH}&regionId=`)).body).toEqual(expected);
+});

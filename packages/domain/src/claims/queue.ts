@@ -19,9 +19,9 @@ export interface ClaimFilters {
 }
 
 export const claimFilters = Joi.object<ClaimFilters>({
-  status: claimStatus.default('to-claim'),
-  manufacturer: text('Manufacturer', 200),
-  after: Joi.number().integer().min(0),
+  status: claimStatus.empty('').default('to-claim'),
+  manufacturer: text('Manufacturer', 200).empty(''),
+  after: Joi.number().integer().min(0).empty(''),
 });
 
 /** A claim with what the queue shows of its swap. */

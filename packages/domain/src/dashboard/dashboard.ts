@@ -12,7 +12,7 @@ export interface DashboardQuery extends Period {
 export const dashboardQuery = Joi.object<DashboardQuery>({
   from: day('From').required(),
   to: day('To').required(),
-  regionId: id(),
+  regionId: id().empty(''),
 }).custom((query: DashboardQuery, { message }) => {
   const days = daysIn(query);
   if (days < 1) return message({ custom: 'The period cannot end before it starts' });
