@@ -14,7 +14,7 @@ test('with no signal, an address finds its town, and a dragged pin then stays pu
   await goOffline(page);
 
   await tap(page, 'Sunita Joshi');
-  await expect(text(page, 'Connect for the full history')).toBeVisible();
+  await expect(text(page, 'Connect to see the rest')).toBeVisible();
   await expect(text(page, 'Summary only')).toBeVisible();
   await expect(button(page, /Summary only/)).toHaveCount(0);
 

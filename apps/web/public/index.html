@@ -30,6 +30,9 @@
         flex: 1;
         min-height: 0;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       .notice:not([hidden]) {
         display: flex;
         align-items: center;

@@ -4,7 +4,7 @@ const catalogue = {
   'not-found': [404, 'There is nothing at this address'],
   'too-large': [413, 'That is too large to send'],
   'too-many-requests': [429, 'Too many requests. Wait a minute and try again'],
-  'server-fault': [500, 'The server hit a fault and saved nothing. Try again'],
+  'server-fault': [500, 'The server hit a fault. Nothing was changed. Try again'],
   'app-fault': [500, 'The app hit a fault. Close it and open it again'],
   'database-unavailable': [503, 'The server cannot reach its database. Try again shortly'],
   'not-saved': [507, 'Not saved: the storage is full. Free some space and try again'],

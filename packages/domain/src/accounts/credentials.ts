@@ -1,10 +1,21 @@
 import Joi from 'joi';
-import { saying, text } from '../input/fields';
+import { text } from '../input/fields';
 import type { Organisation } from '../organisation';
 import type { Instant } from '../time/calendar';
 import type { SignedInUser } from './user';
 
 export const username = text('Username', 100).lowercase().normalize('NFC');
+
+/** For a password that already exists, so it has no minimum length. */
+function createPasswordSchema(label: string): Joi.StringSchema {
+  return Joi.string()
+    .max(200)
+    .required()
+    .messages({
+      '*': `${label} is required`,
+      'string.max': `${label} can be up to 200 characters`,
+    });
+}
 
 export interface SignInInput {
   username: string;
@@ -15,7 +26,7 @@ export interface SignInInput {
 
 export const signInInput = Joi.object<SignInInput>({
   username: username.required(),
-  password: saying('Enter your password', Joi.string().max(200).required()),
+  password: createPasswordSchema('Password'),
   useCookie: Joi.boolean(),
 });
 
@@ -25,7 +36,7 @@ export interface PasswordChange {
 }
 
 export const passwordChangeInput = Joi.object<PasswordChange>({
-  currentPassword: saying('Enter your current password', Joi.string().max(200).required()),
+  currentPassword: createPasswordSchema('Current password'),
   newPassword: Joi.string()
     .min(10)
     .max(200)

@@ -41,7 +41,7 @@ function NotOnDevice({ id }: { id: string }): ReactNode {
     <EmptyState
       icon={Lock}
       title="Not permitted"
-      text="It may have been given to someone else. Ask your supervisor."
+      text="It may have been given to someone else, or discarded before it was sent. Ask your supervisor."
     />
   );
 }

@@ -1,16 +1,15 @@
 import { isAdmin } from '@fsc/domain/access/permissions';
 import { router, useLocalSearchParams } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SetUpFirst, useNeedsSetup } from '../admin/setup';
 import { useRegionOptions } from '../catalogues/options';
-import { Banner } from '../kit/banner';
 import { Picker } from '../kit/picker';
 import { EmptyState, Loading } from '../kit/states';
 import { space } from '../kit/theme';
 import { NotSyncedYet } from '../session/not-synced-yet';
+import { PartialNotice } from '../session/partial-notice';
 import { useIsOnline, useUser } from '../session/state';
 import { Screen } from '../shell/screen';
 import { JobMap } from './job-map';
@@ -24,7 +23,7 @@ function RegionJobs({ regionId }: { regionId: string }): ReactNode {
     <>
       {isPartial && (
         <View style={{ marginTop: space.s }}>
-          <Banner icon={WifiOff} text="Some jobs may be missing. Connect to see them all." />
+          <PartialNotice />
         </View>
       )}
       {jobs.length > 0 ? (
