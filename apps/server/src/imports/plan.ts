@@ -87,6 +87,7 @@ export async function planImport(planning: Planning): Promise<ImportReport> {
   let plannedRowCount = 0;
   let unsavedBatch: Step | undefined;
   for (const sources of chunk(table.rows, BATCH_ROWS)) {
+    await yieldToEventLoop();
     const rows = sources.map((source) => ({ source, row: read(source) }));
     const validRows = compact(rows.map(({ row }) => row.fields));
     // Queries run in order. With the look-up queued first, planning overlaps the previous write.
