@@ -16,6 +16,15 @@ type Open = (
   options?: BrowserContextOptions & { path?: string },
 ) => Promise<Page>;
 
+/** Waits for the first sync's reply, since some screens show no spinner while it is in flight. */
+async function signInAndSync(page: Page, username: Username) {
+  const [reply] = await Promise.all([page.waitForResponse('**/api/sync'), signIn(page, username)]);
+  await reply.finished();
+  await expect(syncLine(page)).toBeVisible();
+  await expect(page.getByText('Fetching your complaints')).toHaveCount(0);
+  await expect(page.getByText('Loading…')).toHaveCount(0);
+}
+
 export const test = base.extend<{ server: TestServer; open: Open }>({
   // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   server: async ({}, provide) => {
@@ -40,10 +49,8 @@ export const test = base.extend<{ server: TestServer; open: Open }>({
 
       const page = await context.newPage();
       await page.goto(path);
-      if (username) await signIn(page, username);
-      if (username && username !== 'norole') await expect(syncLine(page)).toBeVisible();
-      await expect(page.getByText('Fetching your complaints')).toHaveCount(0);
-      await expect(page.getByText('Loading…')).toHaveCount(0);
+      if (username === 'norole') await signIn(page, username);
+      else if (username) await signInAndSync(page, username);
       return page;
     });
 
