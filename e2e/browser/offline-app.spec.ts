@@ -12,6 +12,9 @@ import { goOffline, goOnline } from './network';
 
 const id = complaintId('inProgress');
 
+/** Chromium checks these for updates even in its offline mode. */
+const WORKER_SCRIPTS = new Set(['/sw.js', '/worker-routes.js']);
+
 /** The server has a copy of the build to itself, which a test may replace. */
 const test = base.extend<{ release: string }>({
   // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
@@ -82,8 +85,8 @@ test('the built app reloads with no network, with its scanner and unsent work', 
   await typeLog(page, 'Written with no signal');
   await saveUnsent(page);
 
-  let requestsServed = 0;
-  server.app.server.on('request', ({ url }) => (requestsServed += url === '/sw.js' ? 0 : 1));
+  const servedUrls: string[] = [];
+  server.app.server.on('request', ({ url }) => servedUrls.push(url));
   await page.reload();
   await openTab(page, 'Work log');
   await expect(text(page, 'Written with no signal')).toBeVisible();
@@ -103,7 +106,7 @@ test('the built app reloads with no network, with its scanner and unsent work', 
   expect(code).toContainEqual(expect.stringMatching(/wasm$/));
   for (const file of code) expect(await isThere(file), file).toBe(true);
   expect(await isThere('api/openapi.json')).toBe(false);
-  expect(requestsServed).toBe(0);
+  expect(servedUrls.filter((url) => !WORKER_SCRIPTS.has(url))).toEqual([]);
 
   await goOnline(page);
   await expectAllSent(page);
