@@ -71,10 +71,11 @@ function Regions(): ReactNode {
 export function DeskHome(): ReactNode {
   const { role, regionId } = useUser();
   const region = useCatalogue('regions').get(role === 'supervisor' ? (regionId ?? '') : '');
+  const title = role === 'admin' ? 'All regions' : (region?.name ?? 'Your region');
   const { today } = useTimes();
   const hasCache = useHasCache();
   return (
-    <Screen title={region?.name ?? 'All regions'} subtitle={formatDay(today)} back="never">
+    <Screen title={title} subtitle={formatDay(today)} back="never">
       {useNeedsSetup() && <SetupSteps />}
       {hasCache && <Waiting />}
       <Group title="In the field">
