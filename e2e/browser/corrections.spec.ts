@@ -11,6 +11,7 @@ import {
   syncLine,
   tap,
   text,
+  waitForScreen,
 } from './actions';
 import { test } from './fixtures';
 import { goOffline, goOnline } from './network';
@@ -31,6 +32,17 @@ async function logDamageComplaint(phone: Page) {
   await choose(phone, 'Damage');
   await field(phone, 'Description').fill('The casing is cracked too');
   await tap(phone, 'Save complaint');
+}
+
+async function queueComplaintWithLog(phone: Page) {
+  await goOffline(phone);
+  await logDamageComplaint(phone);
+  await waitForScreen(phone, 'Ticket pending');
+  await openTab(phone, 'Work log');
+  await tap(phone, 'Add entry');
+  await field(phone, 'Details').fill('Taped the crack');
+  await tap(phone, 'Save entry');
+  await expect(button(phone, 'Add entry')).toBeVisible();
 }
 
 test('a refused edit and complaint are corrected, and a refused signature is discarded', async ({
@@ -106,13 +118,7 @@ test('a refused replacement opens for correction with the same photos attached',
 
 test('work on a discarded complaint has no Correct button', async ({ open }) => {
   const phone = await open('technician');
-  await goOffline(phone);
-  await logDamageComplaint(phone);
-  await openTab(phone, 'Work log');
-  await tap(phone, 'Add entry');
-  await field(phone, 'Details').fill('Taped the crack');
-  await tap(phone, 'Save entry');
-  await expect(button(phone, 'Add entry')).toBeVisible();
+  await queueComplaintWithLog(phone);
   await spoilCommands(phone);
   await goOnline(phone);
   await tap(phone, 'Needs attention (2)');
@@ -124,4 +130,21 @@ test('work on a discarded complaint has no Correct button', async ({ open }) => 
 
   await expect(button(phone, 'Discard')).toHaveCount(1);
   await expect(button(phone, 'Correct')).toHaveCount(0);
+});
+
+test('work on a discarded complaint says why it is not permitted', async ({ open }) => {
+  const phone = await open('technician');
+  await queueComplaintWithLog(phone);
+  // Shortens the description in transit, so that the server refuses only the complaint.
+  await phone.route('**/api/sync', (route) => {
+    const postData = route.request().postData().replace('The casing is cracked too', 'Short');
+    return route.continue({ postData });
+  });
+  await goOnline(phone);
+  await tap(phone, 'Needs attention (1)');
+
+  await tap(phone, 'Discard');
+  await tap(phone, 'Discard for good');
+
+  await expect(text(phone, 'Its complaint was discarded')).toBeVisible();
 });
