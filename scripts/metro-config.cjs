@@ -12,7 +12,7 @@ function createMetroConfig(projectRoot) {
   // Expo finds workspaces with `fs.globSync`, which Node 20 lacks, and would watch none of them there.
   config.watchFolders = [path.join(__dirname, '../packages')];
 
-  // Metro's default leaves a core idle, which doubles the time of an uncached build on two cores.
+  // On two cores Metro defaults to one worker, which makes an uncached build about 50% slower.
   config.maxWorkers = Math.min(availableParallelism(), MAX_WORKER_COUNT);
 
   // `inlineRequires` evaluates each module on first use, so start-up skips most of the bundle.
